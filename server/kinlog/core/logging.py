@@ -1,0 +1,5 @@
+import logging
+
+
+def configure_logging() -> None:
+    logging.basicConfig(level=logging.INFO)

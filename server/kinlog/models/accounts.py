@@ -1,0 +1,63 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kinlog.models.base import Base
+
+
+class UserRole(StrEnum):
+    """Whether the account began from an invite. It grants no access."""
+
+    OWNER = auto()
+    COPARENT = auto()
+
+
+class CodePurpose(StrEnum):
+    SIGN_IN = auto()
+
+
+class User(Base):
+    __tablename__ = "user_account"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    # NULL after erasure.
+    email: Mapped[str | None] = mapped_column(unique=True)
+    display_name: Mapped[str] = mapped_column(default="")
+    role: Mapped[UserRole]
+    email_notifications_enabled: Mapped[bool] = mapped_column(default=True)
+    created_at: Mapped[datetime]
+    deletion_requested_at: Mapped[datetime | None]
+    erased_at: Mapped[datetime | None]
+
+
+class Workspace(Base):
+    __tablename__ = "workspace"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), unique=True)
+    name: Mapped[str] = mapped_column(default="")
+    sync_version: Mapped[int] = mapped_column(BigInteger, default=0)
+    sync_epoch: Mapped[UUID] = mapped_column(default=uuid4)
+
+
+class UserSession(Base):
+    __tablename__ = "user_session"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), index=True)
+    device_name: Mapped[str]
+    is_first_session: Mapped[bool]
+    created_at: Mapped[datetime]
+
+
+class EmailCode(Base):
+    __tablename__ = "email_code"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
