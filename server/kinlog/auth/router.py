@@ -1,0 +1,69 @@
+from datetime import timedelta
+
+from fastapi import APIRouter
+
+from kinlog.auth import codes, service, sessions
+from kinlog.auth.schemas import CodeRequest, ProfileUpdate, SignInResponse, UserResponse, VerifyRequest
+from kinlog.dependencies import ClientAddress, CurrentTime, CurrentUser, DatabaseSession, RuntimeDependency
+from kinlog.models.accounts import CodePurpose, User
+from kinlog.rate_limits.service import RateLimit
+
+CODES_PER_EMAIL = RateLimit("codes_per_email", max_count=5, window=timedelta(minutes=15))
+CODES_PER_ADDRESS = RateLimit("codes_per_address", max_count=30, window=timedelta(minutes=15))
+VERIFICATIONS_PER_ADDRESS = RateLimit("verifications_per_address", max_count=60, window=timedelta(minutes=15))
+
+router = APIRouter(tags=["auth"])
+
+
+@router.post("/auth/request-code", status_code=204)
+def request_code(
+    body: CodeRequest,
+    client_address: ClientAddress,
+    session: DatabaseSession,
+    runtime: RuntimeDependency,
+    current_time: CurrentTime,
+) -> None:
+    runtime.rate_limiter.enforce_limit(session, CODES_PER_ADDRESS, client_address, current_time)
+    runtime.rate_limiter.enforce_limit(session, CODES_PER_EMAIL, body.email, current_time)
+    code = codes.create_code(session, runtime.settings, body.email, CodePurpose.SIGN_IN, current_time)
+    session.commit()
+    runtime.mailer.send_email(service.build_sign_in_email(body.email, code))
+
+
+@router.post("/auth/verify")
+def verify_code(
+    body: VerifyRequest,
+    client_address: ClientAddress,
+    session: DatabaseSession,
+    runtime: RuntimeDependency,
+    current_time: CurrentTime,
+) -> SignInResponse:
+    runtime.rate_limiter.enforce_limit(session, VERIFICATIONS_PER_ADDRESS, client_address, current_time)
+    codes.consume_code(session, runtime.settings, body.email, CodePurpose.SIGN_IN, body.code, current_time)
+    user, user_session = service.start_session(session, body.email, body.device_name, current_time)
+    session.commit()
+    return SignInResponse(
+        token=sessions.sign_token(runtime.settings, user_session), user=UserResponse.model_validate(user)
+    )
+
+
+@router.post("/auth/sign-out", status_code=204)
+def end_session(user: CurrentUser, session: DatabaseSession) -> None:
+    sessions.revoke_session(session, user.id, user.session_id)
+    session.commit()
+
+
+@router.get("/me")
+def get_profile(user: CurrentUser, session: DatabaseSession) -> UserResponse:
+    return UserResponse.model_validate(session.get_one(User, user.id))
+
+
+@router.patch("/me")
+def update_profile(body: ProfileUpdate, user: CurrentUser, session: DatabaseSession) -> UserResponse:
+    profile = session.get_one(User, user.id)
+    if body.display_name is not None:
+        profile.display_name = body.display_name
+    if body.email_notifications_enabled is not None:
+        profile.email_notifications_enabled = body.email_notifications_enabled
+    session.commit()
+    return UserResponse.model_validate(profile)

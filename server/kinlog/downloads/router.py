@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+from fastapi.responses import FileResponse
+
+from kinlog.dependencies import CurrentUser, DatabaseSession, RuntimeDependency
+from kinlog.downloads import service
+
+router = APIRouter(tags=["files"])
+
+
+@router.get("/files/{id}", response_class=FileResponse)
+def download_file(id: UUID, user: CurrentUser, session: DatabaseSession, runtime: RuntimeDependency) -> FileResponse:
+    stored_file = service.get_readable_file(session, user, id)
+    return FileResponse(
+        runtime.storage.get_path(stored_file.storage_key),
+        media_type=stored_file.mime,
+        filename=stored_file.file_name or str(id),
+    )

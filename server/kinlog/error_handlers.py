@@ -1,0 +1,52 @@
+"""Maps exceptions to `{code, detail}` responses."""
+
+import errno
+import logging
+
+import sqlalchemy.exc
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
+
+from kinlog.core.errors import ApiError, ErrorCode
+
+logger = logging.getLogger(__name__)
+
+
+def build_error_response(status_code: int, code: ErrorCode, detail: str) -> JSONResponse:
+    return JSONResponse({"code": code, "detail": detail}, status_code)
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error.status_code, error.code, error.detail)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+        detail = "; ".join(f"{issue['loc']!a}: {issue['msg']!a}" for issue in error.errors())
+        return build_error_response(422, ErrorCode.INVALID_REQUEST, detail)
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        code = ErrorCode.NOT_FOUND if error.status_code == 404 else ErrorCode.INVALID_REQUEST
+        return build_error_response(error.status_code, code, error.detail)
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_client_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
+        return build_error_response(400, ErrorCode.INVALID_REQUEST, "client disconnected during the request body")
+
+    @app.exception_handler(sqlalchemy.exc.OperationalError)
+    @app.exception_handler(sqlalchemy.exc.TimeoutError)
+    async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
+        logger.error("Database unavailable: %s", type(error).__name__)
+        return build_error_response(503, ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable")
+
+    @app.exception_handler(OSError)
+    async def handle_full_storage(_request: Request, error: OSError) -> JSONResponse:
+        if error.errno not in (errno.ENOSPC, errno.EDQUOT):
+            raise error
+        logger.error("STORAGE_DIRECTORY has no free space")
+        return build_error_response(507, ErrorCode.STORAGE_FULL, "storage volume has no free space")

@@ -1,0 +1,3 @@
+from kinlog.task_definitions import TaskDefinition
+
+TASKS: list[TaskDefinition] = []

@@ -1,0 +1,55 @@
+import hashlib
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from sqlalchemy import case
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from kinlog.core.errors import ErrorCode, RateLimitedError
+from kinlog.models.rate_limits import RateLimitCounter
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_count: int
+    window: timedelta
+
+
+@dataclass(frozen=True)
+class RateLimiter:
+    """Fixed-window counters in PostgreSQL, shared by all API processes."""
+
+    limit_multiplier: int = 1
+
+    def enforce_limit(self, session: Session, limit: RateLimit, subject: object, current_time: datetime) -> None:
+        """Count one request by `subject`. Commits `session`, so that a request that then fails still counts."""
+        request_count = increment_counter(session, limit, subject, current_time)
+        session.commit()
+        self.check_count(limit, request_count)
+
+    def check_count(self, limit: RateLimit, request_count: int) -> None:
+        if request_count > limit.max_count * self.limit_multiplier:
+            raise RateLimitedError(
+                ErrorCode.RATE_LIMITED, f"limit={limit.name} allows {limit.max_count} requests per {limit.window}"
+            )
+
+
+def increment_counter(session: Session, limit: RateLimit, subject: object, current_time: datetime) -> int:
+    key_hash = hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
+    expires_at = current_time + limit.window
+    is_expired = RateLimitCounter.expires_at <= current_time
+    statement = (
+        insert(RateLimitCounter)
+        .values(key_hash=key_hash, request_count=1, expires_at=expires_at)
+        .on_conflict_do_update(
+            index_elements=[RateLimitCounter.key_hash],
+            set_={
+                "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
+                "expires_at": case((is_expired, expires_at), else_=RateLimitCounter.expires_at),
+            },
+        )
+        .returning(RateLimitCounter.request_count)
+    )
+    return session.execute(statement).scalar_one()
