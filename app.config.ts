@@ -1,0 +1,84 @@
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+
+const cameraPermission =
+  "Kinlog uses the camera when you take a photo or video, or join a video call.";
+const microphonePermission =
+  "Kinlog uses the microphone for voice logs, videos and calls.";
+
+const config: ExpoConfig = {
+  name: "Kinlog",
+  slug: "kinlog",
+  scheme: "kinlog",
+  version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: "app.kinlog.mobile" },
+  android: {
+    package: "app.kinlog.mobile",
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundColor: "#256A99",
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+    },
+  },
+  plugins: [
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/logo.png",
+        imageWidth: 120,
+        backgroundColor: "#F2E8D5",
+        dark: { backgroundColor: "#171B1C" },
+      },
+    ],
+    ["expo-sqlite", { useSQLCipher: true }],
+    [
+      "expo-local-authentication",
+      { faceIDPermission: "Kinlog uses Face ID to keep your records private." },
+    ],
+    "expo-secure-store",
+    [
+      "expo-image-picker",
+      {
+        photosPermission:
+          "Kinlog attaches only the photos and videos that you choose.",
+        cameraPermission,
+        microphonePermission,
+      },
+    ],
+    ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Kinlog fills in an incident's location when you ask it to.",
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      "@config-plugins/react-native-webrtc",
+      { cameraPermission, microphonePermission },
+    ],
+    [
+      "expo-share-intent",
+      {
+        androidIntentFilters: ["*/*"],
+        androidMultiIntentFilters: ["*/*"],
+        iosActivationRules: {
+          NSExtensionActivationSupportsImageWithMaxCount: 20,
+          NSExtensionActivationSupportsMovieWithMaxCount: 20,
+          NSExtensionActivationSupportsFileWithMaxCount: 20,
+        },
+      },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+};
+
+export default config;

@@ -1,0 +1,15 @@
+import type { DateRange } from "@/domain/dates";
+
+/** An omitted or empty criterion matches every incident. */
+export type IncidentFilter = {
+  /** In the device's zone. A day- or month-precision incident matches when its stated period overlaps the range. */
+  dateRange?: DateRange;
+  excludesMonthPrecision?: boolean;
+  categoryIds?: string[];
+  severities?: number[];
+  childIds?: string[];
+  contactIds?: string[];
+  documentIds?: string[];
+  hasEvidence?: boolean;
+  searchText?: string;
+};

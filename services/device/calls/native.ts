@@ -1,0 +1,3 @@
+import type { CallAdapter } from "./types";
+
+export const nativeCallAdapter: CallAdapter = {}; // SCAFFOLD

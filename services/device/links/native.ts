@@ -1,0 +1,3 @@
+import type { LinkAdapter } from "./types";
+
+export const nativeLinkAdapter: LinkAdapter = {}; // SCAFFOLD

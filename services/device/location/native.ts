@@ -1,0 +1,3 @@
+import type { LocationAdapter } from "./types";
+
+export const nativeLocationAdapter: LocationAdapter = {}; // SCAFFOLD

@@ -1,0 +1,3 @@
+import type { RecorderAdapter } from "./types";
+
+export const nativeRecorderAdapter: RecorderAdapter = {}; // SCAFFOLD

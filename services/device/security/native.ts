@@ -1,0 +1,3 @@
+import type { SecurityAdapter } from "./types";
+
+export const nativeSecurityAdapter: SecurityAdapter = {}; // SCAFFOLD

@@ -1,0 +1,3 @@
+import type { SocketAdapter } from "./types";
+
+export const nativeSocketAdapter: SocketAdapter = {}; // SCAFFOLD

@@ -1,0 +1,9 @@
+declare module "*.png" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.wasm" {
+  const assetUrl: string;
+  export default assetUrl;
+}

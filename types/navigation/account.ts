@@ -1,0 +1,5 @@
+export type AccountParamList = {
+  Devices: undefined;
+  ChangeEmail: undefined;
+  DeleteAccount: undefined;
+};

@@ -1,0 +1,4 @@
+export type CalendarParamList = {
+  Calendar: undefined;
+  EventDetail: { eventId: string };
+};

@@ -1,0 +1,7 @@
+import type { KeyInfo } from "@/types/records";
+
+export type FamilyParamList = {
+  KeyInfoList: undefined;
+  KeyInfoEditor: { keyInfo?: KeyInfo };
+  DocumentDetail: { documentId: string };
+};

@@ -1,0 +1,4 @@
+export type MessageParamList = {
+  Thread: { conversationId: string };
+  Invite: undefined;
+};

@@ -1,0 +1,5 @@
+export type ReportParamList = {
+  Reports: undefined;
+  Transcript: { conversationId: string };
+  DataExport: undefined;
+};
