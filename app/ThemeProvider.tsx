@@ -1,0 +1,50 @@
+import { StatusBar } from "expo-status-bar";
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, useColorScheme, View } from "react-native";
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  PaperProvider,
+} from "react-native-paper";
+import { Toaster } from "sonner-native";
+
+import { FIXED_COLORS, FONTS, TYPOGRAPHY } from "@/constants/theme";
+import { useColors } from "@/hooks/ui/useColors";
+
+const PAPER_FONTS = configureFonts({ config: { fontFamily: FONTS.regular } });
+// Clears the tab bar and the message composer.
+const TOAST_OFFSET_DP = 96;
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const colors = useColors();
+  const baseTheme = useColorScheme() === "dark" ? MD3DarkTheme : MD3LightTheme;
+  const paperTheme = {
+    ...baseTheme,
+    fonts: PAPER_FONTS,
+    colors: {
+      ...baseTheme.colors,
+      ...colors,
+      onSurface: colors.text,
+      backdrop: FIXED_COLORS.backdrop,
+    },
+  };
+  return (
+    <View style={[styles.root, { backgroundColor: colors.background }]}>
+      <StatusBar style="auto" />
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <Toaster
+        position="bottom-center"
+        offset={TOAST_OFFSET_DP}
+        toastOptions={{
+          style: { backgroundColor: colors.surface },
+          titleStyle: { ...TYPOGRAPHY.label, color: colors.text },
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

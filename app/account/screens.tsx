@@ -1,0 +1,1 @@
+export const accountScreens = null; // SCAFFOLD: see app/family/screens.tsx

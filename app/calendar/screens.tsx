@@ -1,0 +1,1 @@
+export const calendarScreens = null; // SCAFFOLD: see app/family/screens.tsx

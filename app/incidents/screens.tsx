@@ -1,0 +1,1 @@
+export const incidentScreens = null; // SCAFFOLD: see app/family/screens.tsx

@@ -1,0 +1,1 @@
+export const reportScreens = null; // SCAFFOLD: see app/family/screens.tsx

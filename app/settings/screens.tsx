@@ -1,0 +1,1 @@
+export const settingsScreens = null; // SCAFFOLD: see app/family/screens.tsx

@@ -1,0 +1,1 @@
+export const syncScreens = null; // SCAFFOLD: see app/family/screens.tsx

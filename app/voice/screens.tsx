@@ -1,0 +1,1 @@
+export const voiceScreens = null; // SCAFFOLD: see app/family/screens.tsx

@@ -1,0 +1,3 @@
+import type { CallAdapter } from "@/services/device/calls/types";
+
+export const browserCallAdapter: CallAdapter = {}; // SCAFFOLD

@@ -1,0 +1,3 @@
+import type { RecorderAdapter } from "@/services/device/recorder/types";
+
+export const browserRecorderAdapter: RecorderAdapter = {}; // SCAFFOLD

@@ -1,0 +1,3 @@
+import type { SecurityAdapter } from "@/services/device/security/types";
+
+export const browserSecurityAdapter: SecurityAdapter = {}; // SCAFFOLD

@@ -1,0 +1,3 @@
+import type { SocketAdapter } from "@/services/device/sockets/types";
+
+export const browserSocketAdapter: SocketAdapter = {}; // SCAFFOLD

@@ -1,0 +1,5 @@
+import type { LinkAdapter } from "@/services/device/links/types";
+
+export function createFakeLinkAdapter(): LinkAdapter {
+  return {}; // SCAFFOLD
+}

@@ -1,0 +1,5 @@
+import type { SecurityAdapter } from "@/services/device/security/types";
+
+export function createFakeSecurityAdapter(): SecurityAdapter {
+  return {}; // SCAFFOLD
+}

@@ -1,0 +1,5 @@
+import type { SocketAdapter } from "@/services/device/sockets/types";
+
+export function createFakeSocketAdapter(): SocketAdapter {
+  return {}; // SCAFFOLD
+}

@@ -1,0 +1,1 @@
+export function useIncidentEntryPoints(): void {} // SCAFFOLD: shared files and draft restoration
