@@ -1,1 +1,9 @@
-export const settingsScreens = null; // SCAFFOLD: see app/family/screens.tsx
+import { Stack } from "@/app/navigation/Stack";
+
+import { SettingsScreen } from "./SettingsScreen";
+
+export const settingsScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+  </Stack.Group>
+);
