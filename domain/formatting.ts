@@ -68,3 +68,9 @@ export function formatFileSize(sizeBytes: number): string {
     ? `${sizeKilobytes} KB`
     : `${(sizeKilobytes / 1024).toFixed(1)} MB`;
 }
+
+/** Returns "m:ss". */
+export function formatDuration(totalSeconds: number): string {
+  const seconds = Math.floor(totalSeconds) % 60;
+  return `${Math.floor(totalSeconds / 60)}:${String(seconds).padStart(2, "0")}`;
+}
