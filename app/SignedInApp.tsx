@@ -2,6 +2,7 @@ import { ActionSheetProvider } from "@expo/react-native-action-sheet";
 import type { ReactNode } from "react";
 import { Portal } from "react-native-paper";
 
+import { AppLockProvider } from "@/context/AppLockContext";
 import { CallProvider } from "@/context/CallContext";
 import { ConfirmationProvider } from "@/context/ConfirmationContext";
 import { QueryProvider } from "@/context/QueryProvider";
@@ -15,33 +16,36 @@ import { DisplayNameScreen } from "./auth/DisplayNameScreen";
 import { CallOverlay } from "./calls/CallOverlay";
 import { RootNavigator } from "./navigation/RootNavigator";
 
-export function SignedInApp(): ReactNode {
+function SignedInScreens(): ReactNode {
   const { user } = useSession();
   return (
+    <AppLockGate overlay={<CallOverlay />}>
+      <Portal.Host>
+        {/* The custom sheet is a view, so the lock screen covers it; the native iOS sheet would stay on top. */}
+        <ActionSheetProvider useCustomActionSheet>
+          <ConfirmationProvider>
+            {user.displayName ? <RootNavigator /> : <DisplayNameScreen />}
+          </ConfirmationProvider>
+        </ActionSheetProvider>
+      </Portal.Host>
+    </AppLockGate>
+  );
+}
+
+export function SignedInApp(): ReactNode {
+  return (
     <QueryProvider>
-      <AppLockGate>
+      <AppLockProvider>
         <WorkspaceProvider>
           <SyncProvider>
             <SocketProvider>
               <CallProvider>
-                <Portal.Host>
-                  {/* The custom sheet is a view, so the lock screen covers it; the native iOS sheet would stay on top. */}
-                  <ActionSheetProvider useCustomActionSheet>
-                    <ConfirmationProvider>
-                      {user.displayName ? (
-                        <RootNavigator />
-                      ) : (
-                        <DisplayNameScreen />
-                      )}
-                    </ConfirmationProvider>
-                  </ActionSheetProvider>
-                </Portal.Host>
-                <CallOverlay />
+                <SignedInScreens />
               </CallProvider>
             </SocketProvider>
           </SyncProvider>
         </WorkspaceProvider>
-      </AppLockGate>
+      </AppLockProvider>
     </QueryProvider>
   );
 }
