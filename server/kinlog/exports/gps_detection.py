@@ -1,0 +1,114 @@
+"""Finds GPS positions by their byte signatures, without decoding the file.
+
+That also finds a position in a damaged or mislabeled file, in the video of a motion photo,
+and in a photo inside a PDF.
+"""
+
+import io
+import re
+import struct
+import zlib
+from collections.abc import Iterator
+from contextlib import suppress
+from itertools import islice
+from pathlib import Path
+from zipfile import ZIP_DEFLATED, BadZipFile, ZipFile
+
+from kinlog.models.attachments import MAX_FILE_SIZE_BYTES
+
+GPS_PATTERNS = [
+    re.compile(pattern, re.DOTALL)
+    for pattern in (
+        rb":G(?:PS|ps)Latitude(?:=[\"']|>)\s*[+-]?\d",  # XMP
+        rb"\xa9xyz.{4,20}[+-]\d\d",  # Android and older iPhone video
+        rb"com\.apple\.quicktime\.location\.ISO6709",  # iPhone video
+        rb"loci\x00{4}",  # 3GPP and FFmpeg video
+        rb"LOCATION.{3,24}[+-]\d\d\.\d",  # Matroska and WebM
+        rb"gpmd\x00{6}",  # GoPro telemetry track
+        rb"camm\x00{6}",  # Camera motion track
+    )
+]
+
+# An EXIF block starts with a TIFF header in every container format.
+TIFF_HEADER_PATTERNS = {"<": re.compile(rb"II\*\x00"), ">": re.compile(rb"MM\x00\*")}
+IFD_ENTRY_BYTES = 12
+GPS_IFD_TAG = 0x8825
+GPS_COORDINATE_TAGS = (2, 4)
+
+PNG_SIGNATURE = b"\x89PNG"
+PNG_TEXT_CHUNK_PATTERN = re.compile(rb"(?:tEXt|zTXt|iTXt)(?:Raw profile type \w+|XML:com\.adobe\.xmp)[\x00\x01]+")
+ZIP_SIGNATURE = b"PK\x03\x04"
+
+# These bound the time and memory that a malformed file can take.
+MAX_BLOCK_COUNT = 1000
+MAX_BLOCK_BYTES = 256 * 1024
+MAX_IFD_ENTRY_COUNT = 256
+
+
+def has_gps_position(path: Path) -> bool:
+    content = path.read_bytes()
+    return contains_gps_position(content) or contains_gps_position(read_encoded_metadata(content))
+
+
+def contains_gps_position(content: bytes) -> bool:
+    return any(
+        has_exif_coordinates(memoryview(content)[header.start() :], byte_order)
+        for byte_order, pattern in TIFF_HEADER_PATTERNS.items()
+        for header in islice(pattern.finditer(content), MAX_BLOCK_COUNT)
+    ) or any(pattern.search(content) for pattern in GPS_PATTERNS)
+
+
+def has_exif_coordinates(exif: memoryview, byte_order: str) -> bool:
+    try:
+        (first_ifd_offset,) = struct.unpack_from(f"{byte_order}I", exif, 4)
+        gps_ifd_offset = read_ifd(exif, byte_order, first_ifd_offset)[GPS_IFD_TAG]
+        gps_ifd = read_ifd(exif, byte_order, gps_ifd_offset)
+        # A coordinate is three fractions. Android redacts a position by zeroing them.
+        numerators = [struct.unpack_from(f"{byte_order}6I", exif, gps_ifd[tag])[::2] for tag in GPS_COORDINATE_TAGS]
+    except (KeyError, struct.error):
+        return False
+    return any(map(any, numerators))
+
+
+def read_ifd(exif: memoryview, byte_order: str, offset: int) -> dict[int, int]:
+    """Return the value offset of each tag in the image file directory at `offset`."""
+    (entry_count,) = struct.unpack_from(f"{byte_order}H", exif, offset)
+    entries = exif[offset + 2 :][: min(entry_count, MAX_IFD_ENTRY_COUNT) * IFD_ENTRY_BYTES]
+    return {tag: value_offset for tag, _type, _count, value_offset in struct.iter_unpack(f"{byte_order}HHII", entries)}
+
+
+def read_encoded_metadata(content: bytes) -> bytes:
+    """Return the metadata that a PNG or a ZIP-based document, such as DOCX, holds in compressed form."""
+    if content.startswith(PNG_SIGNATURE):
+        blocks = iterate_png_text_chunks(content)
+    elif content.startswith(ZIP_SIGNATURE):
+        blocks = iterate_zip_entry_headers(content)
+    else:
+        return b""
+    metadata = bytearray()
+    for block in islice(blocks, MAX_BLOCK_COUNT):
+        metadata += block
+        if len(metadata) > MAX_FILE_SIZE_BYTES:
+            break
+    return bytes(metadata)
+
+
+def iterate_png_text_chunks(content: bytes) -> Iterator[bytes]:
+    for match in PNG_TEXT_CHUNK_PATTERN.finditer(content):
+        chunk_length = int.from_bytes(content[match.start() - 4 : match.start()])
+        text = content[match.end() : match.start() + 4 + min(chunk_length, MAX_BLOCK_BYTES)]
+        with suppress(zlib.error):
+            text = zlib.decompressobj().decompress(text, MAX_BLOCK_BYTES)
+        # A raw profile is a name and a length, followed by hexadecimal lines.
+        with suppress(ValueError, IndexError):
+            text = bytes.fromhex(text.split(maxsplit=2)[2].decode())
+        yield text
+
+
+def iterate_zip_entry_headers(content: bytes) -> Iterator[bytes]:
+    # RuntimeError is an encrypted entry or an unsupported ZIP feature.
+    with suppress(BadZipFile, EOFError, RuntimeError, ValueError, zlib.error), ZipFile(io.BytesIO(content)) as zip_file:
+        for entry_info in zip_file.infolist():
+            if entry_info.compress_type == ZIP_DEFLATED:
+                with zip_file.open(entry_info) as entry:
+                    yield entry.read(MAX_BLOCK_BYTES)
