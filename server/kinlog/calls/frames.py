@@ -16,6 +16,10 @@ SdpToken = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9+/_-]{0,256}$")
 ConnectionFailure = Literal[CallEndReason.CONNECTION_FAILED, CallEndReason.CONNECTION_LOST]
 
 
+def is_none(value: object) -> bool:
+    return value is None
+
+
 class SessionDescription(ApiModel):
     type: Literal["offer", "answer"]
     sdp: str = Field(max_length=MAX_SDP_LENGTH)
@@ -25,7 +29,7 @@ class IceCandidate(ApiModel):
     candidate: str = Field(max_length=MAX_CANDIDATE_LENGTH)
     sdp_mid: SdpToken | None = None
     sdp_m_line_index: int | None = Field(default=None, ge=0, le=255)
-    username_fragment: SdpToken | None = None
+    username_fragment: SdpToken | None = Field(default=None, exclude_if=is_none)
 
 
 class CallInviteFrame(ApiModel):
@@ -63,14 +67,23 @@ class CallEndFrame(ApiModel):
 class CallSignalFrame(ApiModel):
     type: Literal["call.signal"]
     call_id: UUID
-    description: SessionDescription | None = None
-    candidate: IceCandidate | None = None
+    description: SessionDescription | None = Field(default=None, exclude_if=is_none)
+    candidate: IceCandidate | None = Field(default=None, exclude_if=is_none)
 
     @model_validator(mode="after")
     def require_one_payload(self) -> Self:
         if (self.description is None) == (self.candidate is None):
             raise ValueError("exactly one of description and candidate is required")
         return self
+
+
+class CallMediaFrame(ApiModel):
+    """Tells the peer that the microphone or camera is off, which its media tracks do not report."""
+
+    type: Literal["call.media"]
+    call_id: UUID
+    is_muted: bool
+    is_camera_on: bool
 
 
 class CallInvitedFrame(CallInviteFrame):
@@ -95,6 +108,14 @@ class CallEndedFrame(ApiModel):
 
 
 ClientCallFrame = (
-    CallInviteFrame | CallRingingFrame | CallAcceptFrame | CallResumeFrame | CallEndFrame | CallSignalFrame
+    CallInviteFrame
+    | CallRingingFrame
+    | CallAcceptFrame
+    | CallResumeFrame
+    | CallEndFrame
+    | CallSignalFrame
+    | CallMediaFrame
 )
-ServerCallFrame = CallInvitedFrame | CallAcceptedFrame | CallDismissedFrame | CallEndedFrame | CallSignalFrame
+ServerCallFrame = (
+    CallInvitedFrame | CallAcceptedFrame | CallDismissedFrame | CallEndedFrame | CallSignalFrame | CallMediaFrame
+)

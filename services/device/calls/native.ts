@@ -1,3 +1,54 @@
-import type { CallAdapter } from "./types";
+import { createElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import InCallManager from "react-native-incall-manager";
+import {
+  mediaDevices,
+  type MediaStream,
+  permissions,
+  RTCPeerConnection,
+  RTCView,
+} from "react-native-webrtc";
 
-export const nativeCallAdapter: CallAdapter = {}; // SCAFFOLD
+import type { CallAdapter, VideoViewProps } from "./types";
+
+const MAX_RINGTONE_SECONDS = 60;
+// InCallManager plays a vibration pattern once, so the pattern lasts as long as the ringtone.
+const VIBRATION_PATTERN_MS = Array<number>(MAX_RINGTONE_SECONDS).fill(1000);
+
+function VideoView({ stream, isMirrored, isOnTop }: VideoViewProps): ReactNode {
+  return createElement(RTCView, {
+    streamURL: (stream as MediaStream).toURL(),
+    objectFit: "cover",
+    mirror: isMirrored,
+    // On Android each view is a SurfaceView, which ignores the order of the view tree.
+    zOrder: isOnTop ? 1 : 0,
+    style: StyleSheet.absoluteFill,
+  });
+}
+
+export const nativeCallAdapter: CallAdapter = {
+  requestPermission: async (name) =>
+    Boolean(await permissions.request({ name })),
+  getUserMedia: (constraints) => mediaDevices.getUserMedia(constraints),
+  // track.stop() only disables a track; release() frees the camera and microphone.
+  releaseStream: (stream) => (stream as MediaStream).release(),
+  createPeerConnection: (configuration) => new RTCPeerConnection(configuration),
+  VideoView,
+  startRingtone: () =>
+    InCallManager.startRingtone(
+      "_DEFAULT_",
+      VIBRATION_PATTERN_MS,
+      "default",
+      MAX_RINGTONE_SECONDS,
+    ),
+  startRingback: () => InCallManager.startRingback("_DTMF_"),
+  stopTones() {
+    InCallManager.stopRingtone();
+    InCallManager.stopRingback();
+  },
+  startAudioSession: (mode) =>
+    InCallManager.start({ media: mode === "video" ? "video" : "audio" }),
+  setSpeakerOn: (isSpeakerOn) =>
+    InCallManager.setForceSpeakerphoneOn(isSpeakerOn),
+  stopAudioSession: () => InCallManager.stop(),
+};
