@@ -15,6 +15,7 @@ RELAY_CANDIDATE_PATTERN = re.compile(
 )
 # network-id and network-cost are omitted because they tell Wi-Fi from mobile data.
 ALLOWED_EXTENSION_PATTERN = re.compile(r" (?:generation \d+|ufrag [A-Za-z0-9+/]+|tcptype [a-z]+)(?= |$)", re.ASCII)
+ORIGIN_PATTERN = re.compile(r"\S+ (?P<session_id>\d+) (?P<version>\d+) ")
 MEDIA_PORT_PATTERN = re.compile(r"^(m=\w+) [1-9]\d*")
 ALLOWED_ATTRIBUTES = {
     *("group", "mid", "bundle-only", "msid", "msid-semantic", "ssrc", "ssrc-group", "rid", "simulcast"),
@@ -62,9 +63,8 @@ def filter_sdp_line(line: str) -> str | None:
             return line
         case "s":
             return "s=-"
-        case "o":
-            session_id_and_version = " ".join(value.split()[1:3])
-            return f"o=- {session_id_and_version} {UNSPECIFIED_ADDRESS}"
+        case "o" if origin := ORIGIN_PATTERN.match(value):
+            return f"o=- {origin['session_id']} {origin['version']} {UNSPECIFIED_ADDRESS}"
         case "c":
             return f"c={UNSPECIFIED_ADDRESS}"
         case "m":
