@@ -5,8 +5,9 @@ import os
 import re
 import shutil
 from collections.abc import AsyncIterable, Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
+from datetime import datetime
 from pathlib import Path
 from uuid import uuid4
 
@@ -63,6 +64,18 @@ class FileStorage:
 
     def delete_file(self, storage_key: str) -> None:
         self.get_path(storage_key).unlink(missing_ok=True)
+
+    def delete_stale_temporary_files(self, modified_before: datetime) -> None:
+        """Delete what a killed process left in the temporary directory."""
+        for path in self._temporary_directory.iterdir():
+            # Another process can commit or delete the file at any time.
+            with suppress(FileNotFoundError):
+                if path.stat().st_mtime >= modified_before.timestamp():
+                    continue
+                if path.is_dir():
+                    shutil.rmtree(path)
+                else:
+                    path.unlink()
 
     def delete_directory(self, storage_key: str) -> None:
         directory = self.get_path(storage_key)

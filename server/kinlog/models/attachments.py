@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Index
-from sqlalchemy.orm import Mapped
+from sqlalchemy import Index, case
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from kinlog.models.sync import EditableRow, create_sync_index
 
@@ -35,16 +35,18 @@ class Attachment(EditableRow):
     mime: Mapped[str]
     size_bytes: Mapped[int]
     sha256: Mapped[str]
-    uploaded_at: Mapped[datetime | None]
+    uploaded_at: Mapped[datetime | None] = mapped_column()
 
     @property
     def storage_key(self) -> str:
         return f"workspaces/{self.workspace_id}/attachments/{self.id}"
 
-    @property
-    def remote_id(self) -> UUID | None:
-        return self.id if self.uploaded_at else None
+    @declared_attr
+    @classmethod
+    def remote_id(cls) -> Mapped[UUID | None]:
+        return column_property(case((cls.uploaded_at.is_not(None), cls.id)))
 
-    @property
-    def upload_state(self) -> str:
-        return "done" if self.uploaded_at else "pending"
+    @declared_attr
+    @classmethod
+    def upload_state(cls) -> Mapped[str]:
+        return column_property(case((cls.uploaded_at.is_not(None), "done"), else_="pending"))

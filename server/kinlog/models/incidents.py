@@ -56,6 +56,8 @@ class Incident(EditableRow):
     first_received_at: Mapped[datetime]
     # When the server received the current version.
     received_at: Mapped[datetime]
+    # The name that each referenced ID had at received_at, for the snapshot of this version.
+    reference_names: Mapped[dict[str, Any]] = mapped_column(default=dict)
 
 
 class IncidentRevision(SyncedRow):

@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Index, Text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kinlog.models.base import Base
@@ -61,4 +62,10 @@ class Tombstone(SyncedRow):
 
 
 class AppliedMutation(WorkspaceRow):
+    """Makes a retry of the mutation `id` a duplicate, and orders replays after a restore from backup."""
+
     __tablename__ = "applied_mutation"
+
+    entity_id: Mapped[UUID]
+    column_names: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    applied_at: Mapped[datetime]

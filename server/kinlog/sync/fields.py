@@ -25,6 +25,8 @@ from kinlog.models.incidents import IncidentSource, IncidentStatus, TimePrecisio
 
 FIELDS_CONFIG = ConfigDict(alias_generator=to_camel, extra="forbid")
 
+IdList = Annotated[list[UUID], Field(max_length=200)]
+
 
 @with_config(FIELDS_CONFIG)
 class CategoryFields(TypedDict, total=False):
@@ -71,7 +73,7 @@ class CalendarEventFields(TypedDict, total=False):
     starts_at: Timestamp
     ends_at: Timestamp
     time_zone: TimeZoneName
-    child_ids: list[UUID]
+    child_ids: IdList
     notes: LongText
     series_id: UUID | None
     recurrence: Recurrence | None
@@ -88,11 +90,11 @@ class IncidentFields(TypedDict, total=False):
     occurred_at: Timestamp
     occurred_at_precision: TimePrecision
     time_zone: TimeZoneName
-    severity: Annotated[int, Field(ge=1, le=5)]
+    severity: Annotated[int, Field(ge=1, le=5, strict=True)]
     category_id: UUID
-    contact_ids: list[UUID]
-    child_ids: list[UUID]
-    document_ids: list[UUID]
+    contact_ids: IdList
+    child_ids: IdList
+    document_ids: IdList
     location: ShortText | None
     lat: Annotated[float, Field(ge=-90, le=90)] | None
     lng: Annotated[float, Field(ge=-180, le=180)] | None

@@ -1,8 +1,9 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, SkipValidation
+from pydantic import Field, SkipValidation, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
 
 from kinlog.core.errors import ErrorCode
 from kinlog.core.schemas import ApiModel, Timestamp
@@ -19,6 +20,7 @@ from kinlog.sync.fields import (
 )
 
 MAX_MUTATION_COUNT = 500
+MAX_DEPENDENCY_COUNT = 10
 
 
 class MutationOperation(StrEnum):
@@ -38,6 +40,12 @@ class BaseMutation(ApiModel):
     entity_id: UUID
     operation: MutationOperation
     edited_at: Timestamp
+    depends_on: tuple[UUID, ...] = Field(
+        default=(), max_length=MAX_DEPENDENCY_COUNT, description="Mutations that must have been applied first."
+    )
+    applied_at: Timestamp | None = Field(
+        default=None, description="Only in a replay after a restore from backup: `appliedAt` of the original result."
+    )
 
 
 class CategoryMutation(BaseMutation):
@@ -93,15 +101,36 @@ Mutation = Annotated[
 ]
 
 
+def discard_invalid_value(value: object, validate: ValidatorFunctionWrapHandler) -> object:
+    try:
+        return validate(value)
+    except ValidationError:
+        return None
+
+
+class InvalidMutation(ApiModel):
+    """The identifiers that are readable in a mutation that failed validation."""
+
+    mutation_id: Annotated[UUID | None, WrapValidator(discard_invalid_value)] = None
+    entity_type: Annotated[str | None, WrapValidator(discard_invalid_value)] = None
+    entity_id: Annotated[UUID | None, WrapValidator(discard_invalid_value)] = None
+    error_fields: list[str]
+
+
 class PushRequest(ApiModel):
     # The service validates each mutation separately, so that an invalid one does not fail the batch.
     mutations: list[SkipValidation[Mutation]] = Field(max_length=MAX_MUTATION_COUNT)
+    sync_epoch: UUID | None = Field(
+        default=None, description="If the server has another epoch, it applies nothing and returns no results."
+    )
 
 
 class MutationResult(ApiModel):
     mutation_id: UUID | None
     status: MutationStatus
     error_code: ErrorCode | None
+    error_fields: list[str]
+    applied_at: datetime | None
     record: (
         records.CategoryRecord
         | records.ContactRecord
@@ -117,6 +146,7 @@ class MutationResult(ApiModel):
 
 class PushResponse(ApiModel):
     results: list[MutationResult]
+    sync_epoch: UUID
 
 
 class CategoryChange(ApiModel):
