@@ -1,0 +1,18 @@
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.orm import Session
+
+from kinlog.core.errors import NotFoundError
+from kinlog.models.conversations import ConversationFile, Message
+
+IS_FILE_SENT = exists().where(Message.attachment_id == ConversationFile.id)
+
+
+def get_uploaded_file(session: Session, conversation_id: UUID, uploader_id: UUID, file_id: UUID) -> ConversationFile:
+    file = session.scalar(
+        select(ConversationFile).filter_by(id=file_id, conversation_id=conversation_id, uploader_id=uploader_id)
+    )
+    if file is None:
+        raise NotFoundError(f"attachment_id={file_id} was not uploaded to conversation_id={conversation_id}")
+    return file
