@@ -1,4 +1,10 @@
 import type { PropsWithChildren, ReactNode } from "react";
+import {
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  useController,
+} from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
@@ -74,6 +80,32 @@ export function ChipMultiSelect<Id>({
         {children}
       </View>
     </Field>
+  );
+}
+
+type FormChipSelectProps<Values extends FieldValues, Output> = {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  label?: string;
+  options: ChipOption<unknown>[];
+  isMultiple?: boolean;
+};
+
+export function FormChipSelect<Values extends FieldValues, Output>({
+  control,
+  name,
+  isMultiple,
+  ...selectProps
+}: FormChipSelectProps<Values, Output>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const Select = isMultiple ? ChipMultiSelect : ChipSelect;
+  return (
+    <Select
+      value={field.value}
+      errorMessage={fieldState.error?.message}
+      onChange={field.onChange}
+      {...selectProps}
+    />
   );
 }
 

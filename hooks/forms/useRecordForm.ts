@@ -19,6 +19,8 @@ type RecordFormOptions<Values extends FieldValues, Fields> = {
   schema: z.ZodType<Fields, Values>;
   defaultValues: Values;
   saveRecord: (context: WriteContext, fields: Fields) => void;
+  /** Runs after the form has closed. */
+  onSaved?: (fields: Fields) => void;
 };
 
 export type RecordForm<Values extends FieldValues, Fields = Values> = {
@@ -35,6 +37,7 @@ export function useRecordForm<Values extends FieldValues, Fields>({
   schema,
   defaultValues,
   saveRecord,
+  onSaved,
 }: RecordFormOptions<Values, Fields>): RecordForm<Values, Fields> {
   const navigation = useAppNavigation();
   const { system } = useAdapters();
@@ -50,7 +53,10 @@ export function useRecordForm<Values extends FieldValues, Fields>({
   // A ref, because a second tap can arrive before the next render disables the button.
   const hasStartedWriteRef = useRef(false);
 
-  function writeAndClose(write: (context: WriteContext) => void): void {
+  function writeAndClose(
+    write: (context: WriteContext) => void,
+    onClosed?: () => void,
+  ): void {
     if (hasStartedWriteRef.current) return;
     hasStartedWriteRef.current = true;
     mutation.mutate(write, {
@@ -58,6 +64,7 @@ export function useRecordForm<Values extends FieldValues, Fields>({
         system.playHaptic("success");
         disableGuard();
         navigation.goBack();
+        onClosed?.();
       },
       onError() {
         hasStartedWriteRef.current = false;
@@ -70,7 +77,10 @@ export function useRecordForm<Values extends FieldValues, Fields>({
     isSaving: mutation.isPending || mutation.isSuccess,
     handleSave: () =>
       form.handleSubmit((fields) =>
-        writeAndClose((context) => saveRecord(context, fields)),
+        writeAndClose(
+          (context) => saveRecord(context, fields),
+          () => onSaved?.(fields),
+        ),
       )(),
     handleClose: navigation.goBack,
     writeAndClose,

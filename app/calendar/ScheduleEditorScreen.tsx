@@ -1,0 +1,98 @@
+import type { ReactNode } from "react";
+import { Controller } from "react-hook-form";
+
+import { MonthGrid } from "@/components/calendar/MonthGrid";
+import { FormChipSelect } from "@/components/ChipSelect";
+import { DateAndTimeFields } from "@/components/DateAndTimeFields";
+import { DateTimeField } from "@/components/DateTimeField";
+import { FormScreen } from "@/components/FormScreen";
+import { Section } from "@/components/Section";
+import { Text } from "@/components/Text";
+import { listOptions, PARENT_LABELS } from "@/domain/calendar/labels";
+import {
+  SCHEDULE_TEMPLATES,
+  TEMPLATE_NAMES,
+} from "@/domain/calendar/scheduleTemplates";
+import { useScheduleEditor } from "@/hooks/calendar/useScheduleEditor";
+import type { ScreenProps } from "@/types/navigation";
+
+const TEMPLATE_OPTIONS = TEMPLATE_NAMES.map((name) => ({ id: name, name }));
+
+export function ScheduleEditorScreen({
+  route,
+}: ScreenProps<"ScheduleEditor">): ReactNode {
+  const {
+    form: { control },
+    values,
+    childOptions,
+    preview,
+    isSaving,
+    handlePreviewMonthChange,
+    handleSave,
+    handleClose,
+  } = useScheduleEditor(route.params.childIds);
+  return (
+    <FormScreen
+      title="Schedule"
+      isSaving={isSaving}
+      onSave={handleSave}
+      onClose={handleClose}
+    >
+      <Section title="Pattern">
+        <FormChipSelect
+          control={control}
+          name="templateName"
+          options={TEMPLATE_OPTIONS}
+        />
+        <Text variant="detail" color="textSecondary">
+          {SCHEDULE_TEMPLATES[values.templateName].description}
+        </Text>
+      </Section>
+      <Section title="When">
+        <Controller
+          control={control}
+          name="firstHandoverAt"
+          render={({ field, fieldState }) => (
+            <DateAndTimeFields
+              label="First handover"
+              value={field.value}
+              errorMessage={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="repeatUntil"
+          render={({ field, fieldState }) => (
+            <DateTimeField
+              label="Repeat until"
+              mode="date"
+              value={field.value}
+              errorMessage={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Section>
+      <Section title="Who">
+        <FormChipSelect
+          control={control}
+          name="firstParent"
+          label="The first night is with"
+          options={listOptions(PARENT_LABELS)}
+        />
+        {childOptions.length > 0 && (
+          <FormChipSelect
+            isMultiple
+            control={control}
+            name="childIds"
+            label="Children"
+            options={childOptions}
+          />
+        )}
+      </Section>
+      <MonthGrid {...preview} onMonthChange={handlePreviewMonthChange} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,3 @@
+import type { CalendarEvent } from "./records";
+
+export type EventWithChildNames = CalendarEvent & { childNames: string[] };
