@@ -12,6 +12,8 @@ from starlette.requests import ClientDisconnect
 
 from kinlog.core.errors import ApiError, ErrorCode
 
+ERROR_CODES_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.REQUEST_TOO_LARGE}
+
 logger = logging.getLogger(__name__)
 
 
@@ -31,7 +33,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        code = ErrorCode.NOT_FOUND if error.status_code == 404 else ErrorCode.INVALID_REQUEST
+        code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return build_error_response(error.status_code, code, error.detail)
 
     @app.exception_handler(ClientDisconnect)
@@ -50,3 +52,8 @@ def add_error_handlers(app: FastAPI) -> None:
             raise error
         logger.error("STORAGE_DIRECTORY has no free space")
         return build_error_response(507, ErrorCode.STORAGE_FULL, "storage volume has no free space")
+
+    # Starlette raises the exception again after this response, so uvicorn logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        return build_error_response(500, ErrorCode.SERVICE_UNAVAILABLE, "unhandled server error")

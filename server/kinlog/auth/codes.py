@@ -2,18 +2,30 @@
 
 import hmac
 import secrets
+from dataclasses import dataclass
 from datetime import datetime, timedelta
+from uuid import UUID
 
+from sqlalchemy import delete, or_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from kinlog.core.errors import ApiError, ErrorCode
 from kinlog.core.settings import Settings
-from kinlog.models.accounts import CodePurpose, EmailCode
+from kinlog.models.accounts import CodePurpose, EmailCode, User
 
 CODE_LENGTH = 8
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPT_COUNT = 5
+
+
+@dataclass(frozen=True)
+class CodeScope:
+    """A code is valid only for the scope that it was created with."""
+
+    email: str
+    purpose: CodePurpose
+    user_id: UUID | None = None
 
 
 def hash_code(settings: Settings, email: str, code: str) -> str:
@@ -21,32 +33,42 @@ def hash_code(settings: Settings, email: str, code: str) -> str:
     return hmac.new(settings.secret_key.get_secret_value().encode(), f"{email}:{code}".encode(), "sha256").hexdigest()
 
 
-def create_code(session: Session, settings: Settings, email: str, purpose: CodePurpose, current_time: datetime) -> str:
-    """Return a new code, which replaces any earlier one for `email` and `purpose`."""
+def create_code(session: Session, settings: Settings, scope: CodeScope, current_time: datetime) -> str:
+    """Return a new code, which replaces any earlier one for `scope.email` and `scope.purpose`."""
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
     values = {
-        "code_hash": hash_code(settings, email, code),
+        "user_id": scope.user_id,
+        "code_hash": hash_code(settings, scope.email, code),
         "attempt_count": 0,
         "expires_at": current_time + CODE_LIFETIME,
     }
     session.execute(
         insert(EmailCode)
-        .values(email=email, purpose=purpose, **values)
+        .values(email=scope.email, purpose=scope.purpose, **values)
         .on_conflict_do_update(index_elements=[EmailCode.email, EmailCode.purpose], set_=values)
     )
     return code
 
 
-def consume_code(
-    session: Session, settings: Settings, email: str, purpose: CodePurpose, code: str, current_time: datetime
-) -> None:
+def consume_code(session: Session, settings: Settings, scope: CodeScope, code: str, current_time: datetime) -> None:
     """Delete the matching code, or commit the failed attempt and raise."""
     invalid_code_error = ApiError(ErrorCode.CODE_INVALID, "code is incorrect, expired, used or out of attempts")
-    email_code = session.get(EmailCode, (email, purpose), with_for_update=True)
-    if email_code is None or email_code.expires_at <= current_time or email_code.attempt_count >= MAX_ATTEMPT_COUNT:
+    email_code = session.get(EmailCode, (scope.email, scope.purpose), with_for_update=True)
+    if email_code is None or email_code.user_id != scope.user_id:
         raise invalid_code_error
-    if not hmac.compare_digest(email_code.code_hash, hash_code(settings, email, code)):
+    if email_code.expires_at <= current_time or email_code.attempt_count >= MAX_ATTEMPT_COUNT:
+        raise invalid_code_error
+    if not hmac.compare_digest(email_code.code_hash, hash_code(settings, scope.email, code)):
         email_code.attempt_count += 1
         session.commit()
         raise invalid_code_error
     session.delete(email_code)
+
+
+def delete_user_codes(session: Session, user: User) -> None:
+    """Delete the codes that were sent to `user.email` or that `user` requested."""
+    session.execute(delete(EmailCode).where(or_(EmailCode.email == user.email, EmailCode.user_id == user.id)))
+
+
+def delete_expired_codes(session: Session, current_time: datetime) -> None:
+    session.execute(delete(EmailCode).where(EmailCode.expires_at <= current_time))

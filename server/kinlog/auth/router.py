@@ -2,11 +2,13 @@ from datetime import timedelta
 
 from fastapi import APIRouter
 
-from kinlog.auth import codes, service, sessions
+from kinlog.auth import codes, emails, service, sessions
 from kinlog.auth.schemas import CodeRequest, ProfileUpdate, SignInResponse, UserResponse, VerifyRequest
 from kinlog.dependencies import ClientAddress, CurrentTime, CurrentUser, DatabaseSession, RuntimeDependency
 from kinlog.models.accounts import CodePurpose, User
 from kinlog.rate_limits.service import RateLimit
+from kinlog.realtime.events import close_revoked_sockets, publish_frame
+from kinlog.realtime.frames import SessionNewFrame
 
 CODES_PER_EMAIL = RateLimit("codes_per_email", max_count=5, window=timedelta(minutes=15))
 CODES_PER_ADDRESS = RateLimit("codes_per_address", max_count=30, window=timedelta(minutes=15))
@@ -25,9 +27,10 @@ def request_code(
 ) -> None:
     runtime.rate_limiter.enforce_limit(session, CODES_PER_ADDRESS, client_address, current_time)
     runtime.rate_limiter.enforce_limit(session, CODES_PER_EMAIL, body.email, current_time)
-    code = codes.create_code(session, runtime.settings, body.email, CodePurpose.SIGN_IN, current_time)
+    scope = codes.CodeScope(body.email, CodePurpose.SIGN_IN)
+    code = codes.create_code(session, runtime.settings, scope, current_time)
     session.commit()
-    runtime.mailer.send_email(service.build_sign_in_email(body.email, code))
+    runtime.mailer.send_email(emails.build_code_email(scope, code))
 
 
 @router.post("/auth/verify")
@@ -39,18 +42,21 @@ def verify_code(
     current_time: CurrentTime,
 ) -> SignInResponse:
     runtime.rate_limiter.enforce_limit(session, VERIFICATIONS_PER_ADDRESS, client_address, current_time)
-    codes.consume_code(session, runtime.settings, body.email, CodePurpose.SIGN_IN, body.code, current_time)
-    user, user_session = service.start_session(session, body.email, body.device_name, current_time)
+    scope = codes.CodeScope(body.email, CodePurpose.SIGN_IN)
+    codes.consume_code(session, runtime.settings, scope, body.code, current_time)
+    user, user_session = service.start_session(session, runtime.settings, body, current_time)
     session.commit()
+    publish_frame(runtime.event_bus, [user.id], SessionNewFrame(), except_id=user_session.id)
     return SignInResponse(
         token=sessions.sign_token(runtime.settings, user_session), user=UserResponse.model_validate(user)
     )
 
 
 @router.post("/auth/sign-out", status_code=204)
-def end_session(user: CurrentUser, session: DatabaseSession) -> None:
+def end_session(user: CurrentUser, session: DatabaseSession, runtime: RuntimeDependency) -> None:
     sessions.revoke_session(session, user.id, user.session_id)
     session.commit()
+    close_revoked_sockets(runtime.event_bus, user.id)
 
 
 @router.get("/me")

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field
 
 from kinlog.core.schemas import ApiModel, Email, Name, ShortText
 from kinlog.models.accounts import UserRole
@@ -26,6 +26,9 @@ class VerifyRequest(ApiModel):
     email: Email
     code: NormalizedCode
     device_name: Name = "Unknown device"
+    previous_token: ShortText | None = Field(
+        default=None, description="A revoked token for this email whose records are still on the device."
+    )
 
 
 class UserResponse(ApiModel):

@@ -9,9 +9,9 @@ from itsdangerous import BadData, URLSafeSerializer
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from kinlog.core.errors import ErrorCode, UnauthenticatedError
+from kinlog.core.errors import ErrorCode, NotFoundError, UnauthenticatedError
 from kinlog.core.settings import Settings
-from kinlog.models.accounts import UserSession, Workspace
+from kinlog.models.accounts import User, UserSession, Workspace
 
 
 @dataclass(frozen=True)
@@ -19,6 +19,12 @@ class AuthenticatedUser:
     id: UUID
     workspace_id: UUID
     session_id: UUID
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    session_id: UUID
+    user_id: UUID
 
 
 def create_token_serializer(settings: Settings) -> URLSafeSerializer:
@@ -44,21 +50,42 @@ def sign_token(settings: Settings, user_session: UserSession) -> str:
     )
 
 
-def authenticate_token(session: Session, settings: Settings, token: str) -> AuthenticatedUser:
+def parse_token(settings: Settings, token: str) -> TokenClaims | None:
+    """Return None when the signature of `token` is invalid."""
     try:
-        claims = create_token_serializer(settings).loads(token)
+        payload = create_token_serializer(settings).loads(token)
     except BadData:
-        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "token signature is invalid") from None
-    session_id, user_id = UUID(claims["session_id"]), UUID(claims["user_id"])
+        return None
+    return TokenClaims(session_id=UUID(payload["session_id"]), user_id=UUID(payload["user_id"]))
+
+
+def authenticate_token(session: Session, settings: Settings, token: str) -> AuthenticatedUser:
+    claims = parse_token(settings, token)
+    if claims is None:
+        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "token signature is invalid")
     workspace_id = session.scalar(
         select(Workspace.id)
         .join(UserSession, UserSession.user_id == Workspace.owner_id)
-        .where(UserSession.id == session_id)
+        .where(UserSession.id == claims.session_id)
     )
-    if workspace_id is None:
-        raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, f"session_id={session_id} is revoked")
-    return AuthenticatedUser(id=user_id, workspace_id=workspace_id, session_id=session_id)
+    if workspace_id is not None:
+        return AuthenticatedUser(id=claims.user_id, workspace_id=workspace_id, session_id=claims.session_id)
+    if session.scalar(select(User.erased_at).filter_by(id=claims.user_id)):
+        raise UnauthenticatedError(ErrorCode.ACCOUNT_ERASED, f"user_id={claims.user_id} is erased")
+    raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, f"session_id={claims.session_id} is revoked")
+
+
+def list_user_sessions(session: Session, user_id: UUID) -> list[UserSession]:
+    return list(session.scalars(select(UserSession).filter_by(user_id=user_id).order_by(UserSession.created_at.desc())))
 
 
 def revoke_session(session: Session, user_id: UUID, session_id: UUID) -> None:
-    session.execute(delete(UserSession).filter_by(id=session_id, user_id=user_id))
+    statement = delete(UserSession).filter_by(id=session_id, user_id=user_id).returning(UserSession.id)
+    if session.scalar(statement) is None:
+        raise NotFoundError(f"session_id={session_id} not found")
+
+
+def revoke_user_sessions(session: Session, user_id: UUID, *, kept_session_id: UUID | None = None) -> None:
+    session.execute(
+        delete(UserSession).where(UserSession.user_id == user_id, UserSession.id.is_distinct_from(kept_session_id))
+    )

@@ -17,6 +17,13 @@ class UserRole(StrEnum):
 
 class CodePurpose(StrEnum):
     SIGN_IN = auto()
+    CHANGE_EMAIL = auto()
+    DELETE_ACCOUNT = auto()
+
+
+class AccountNoticeKind(StrEnum):
+    NEW_SIGN_IN = auto()
+    DELETION_CANCELLED = auto()
 
 
 class User(Base):
@@ -53,11 +60,25 @@ class UserSession(Base):
     created_at: Mapped[datetime]
 
 
+class AccountNotice(Base):
+    """Belongs to the session that must see it, so the session that caused it cannot remove it."""
+
+    __tablename__ = "account_notice"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    session_id: Mapped[UUID] = mapped_column(ForeignKey(UserSession.id, ondelete="CASCADE"), index=True)
+    kind: Mapped[AccountNoticeKind]
+    device_name: Mapped[str]
+    created_at: Mapped[datetime]
+
+
 class EmailCode(Base):
     __tablename__ = "email_code"
 
     email: Mapped[str] = mapped_column(primary_key=True)
     purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
+    # The user who requested the code; NULL for a sign-in code.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id))
     code_hash: Mapped[str]
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

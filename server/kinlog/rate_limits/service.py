@@ -2,7 +2,7 @@ import hashlib
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case
+from sqlalchemy import case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -53,3 +53,7 @@ def increment_counter(session: Session, limit: RateLimit, subject: object, curre
         .returning(RateLimitCounter.request_count)
     )
     return session.execute(statement).scalar_one()
+
+
+def delete_expired_counters(session: Session, current_time: datetime) -> None:
+    session.execute(delete(RateLimitCounter).where(RateLimitCounter.expires_at <= current_time))

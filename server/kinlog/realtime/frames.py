@@ -1,6 +1,5 @@
 """Frames of the connection itself. Each feature declares its own in its package."""
 
-from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
@@ -43,9 +42,6 @@ class ResyncFrame(Frame):
 
 class SessionNewFrame(Frame):
     type: Literal["session.new"] = "session.new"
-    session_id: UUID
-    device_name: str
-    created_at: datetime
 
 
 class ErrorFrame(Frame):
