@@ -5,7 +5,7 @@ from kinlog.sync.records import AttachmentSummary
 class CitedFile(AttachmentSummary):
     """A file that a report lists. `file_name` is as printed, so it has initials when the report does."""
 
-    # None when the file had not been uploaded.
+    # None when the file had not been uploaded, or only an earlier version of its incident lists it.
     storage_key: str | None
     # The first entry that lists the file.
     entry_number: int

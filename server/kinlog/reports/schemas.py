@@ -45,6 +45,11 @@ class ReportRequest(PdfRequest):
     include_coordinates: bool = False
     use_child_initials: bool = False
 
+    @property
+    def lists_attachments(self) -> bool:
+        """An exhibit needs an entry that cites it."""
+        return self.include_attachments or self.include_exhibits
+
 
 class TranscriptRequest(PdfRequest):
     conversation_id: UUID

@@ -1,0 +1,110 @@
+"""Rewrites a PDF so that Typst can place its pages. A malformed file can hang a parser, so use `run_module`.
+
+Usage: python -m kinlog.pdf.flattening SOURCE_PATH OUTPUT_PATH
+Prints a `FlatteningResult` as JSON. OUTPUT_PATH must be in the work directory.
+"""
+
+import json
+import sys
+from dataclasses import asdict, dataclass
+from pathlib import Path
+from typing import Any
+
+from pypdf import PageObject, PasswordType, PdfReader, PdfWriter, Transformation
+from pypdf.constants import AnnotationFlag
+from pypdf.generic import DecodedStreamObject, DictionaryObject, NameObject, RectangleObject, StreamObject
+
+from kinlog.pdf.compiler import compile_template
+from kinlog.pdf.embedded_metadata import remove_embedded_metadata
+
+CONTENTLESS_ANNOTATION_TYPES = {"/Link", "/Popup"}
+IDENTITY_MATRIX = (1, 0, 0, 1, 0, 0)
+
+
+@dataclass(frozen=True)
+class FlatteningResult:
+    is_password_protected: bool = False
+    page_count: int = 0
+    omitted_annotation_count: int = 0
+
+
+def flatten_pdf(source_path: Path, output_path: Path) -> FlatteningResult:
+    reader = PdfReader(source_path)
+    if reader.is_encrypted and reader.decrypt("") == PasswordType.NOT_DECRYPTED:
+        return FlatteningResult(is_password_protected=True)
+    writer = PdfWriter()
+    omitted_annotation_count = 0
+    for source_page in reader.pages:
+        page = writer.add_page(source_page)
+        omitted_annotation_count += flatten_annotations(page)
+        remove_embedded_metadata(page)
+    writer.pdf_header = "%PDF-1.7"
+    writer.write(output_path)
+    # A file that Typst rejects must fail here, not in the compile of the report.
+    compile_template(output_path.with_name("exhibit-check.typ"), output_path.name, output_path.with_suffix(".check"))
+    return FlatteningResult(page_count=len(writer.pages), omitted_annotation_count=omitted_annotation_count)
+
+
+def flatten_annotations(page: PageObject) -> int:
+    """Draw form values, signatures and stamps into `page`, since Typst drops annotations. Return the omitted count."""
+    appearances = DictionaryObject()
+    operations = []
+    omitted_count = 0
+    for reference in page.annotations or []:
+        annotation = reference.get_object()
+        if annotation.get("/F", 0) & AnnotationFlag.HIDDEN:
+            continue
+        appearance = find_appearance(annotation)
+        if appearance is None:
+            omitted_count += has_content(annotation)
+            continue
+        name = NameObject(f"/Annotation{len(appearances)}")
+        appearance[NameObject("/Subtype")] = NameObject("/Form")
+        appearances[name] = appearance.indirect_reference
+        matrix = compute_placement(appearance, RectangleObject(annotation["/Rect"])).ctm
+        operations.append(f"q {' '.join(f'{value:f}' for value in matrix)} cm {name} Do Q")
+    page.annotations = None
+    if operations:
+        contents = DecodedStreamObject()
+        contents.set_data("\n".join(operations).encode())
+        overlay = PageObject.create_blank_page(width=1, height=1)
+        overlay.mediabox = page.mediabox
+        overlay[NameObject("/Contents")] = contents
+        overlay[NameObject("/Resources")] = DictionaryObject({NameObject("/XObject"): appearances})
+        page.merge_page(overlay)
+    return omitted_count
+
+
+def find_appearance(annotation: dict[str, Any]) -> StreamObject | None:
+    if "/AP" not in annotation or "/N" not in annotation["/AP"]:
+        return None
+    appearance = annotation["/AP"]["/N"]
+    # A check box has one appearance for each state.
+    if not isinstance(appearance, StreamObject) and annotation.get("/AS") in appearance:
+        appearance = appearance[annotation["/AS"]]
+    return appearance if isinstance(appearance, StreamObject) and "/BBox" in appearance else None
+
+
+def has_content(annotation: dict[str, Any]) -> bool:
+    if annotation.get("/Subtype") == "/Widget":
+        return annotation.get("/V") not in (None, "", "/Off")
+    return annotation.get("/Subtype") not in CONTENTLESS_ANNOTATION_TYPES
+
+
+def compute_placement(appearance: dict[str, Any], target: RectangleObject) -> Transformation:
+    """Map the appearance's transformed bounding box onto `target` (ISO 32000-1, 12.5.5)."""
+    box = RectangleObject(appearance["/BBox"])
+    matrix = Transformation(tuple(appearance.get("/Matrix", IDENTITY_MATRIX)))
+    corners = [matrix.apply_on(point) for point in (box.lower_left, box.lower_right, box.upper_left, box.upper_right)]
+    x_values, y_values = zip(*corners, strict=True)
+    width, height = max(x_values) - min(x_values), max(y_values) - min(y_values)
+    return (
+        Transformation()
+        .translate(-min(x_values), -min(y_values))
+        .scale(abs(target.width) / (width or 1), abs(target.height) / (height or 1))
+        .translate(min(target.left, target.right), min(target.bottom, target.top))
+    )
+
+
+if __name__ == "__main__":
+    print(json.dumps(asdict(flatten_pdf(Path(sys.argv[1]), Path(sys.argv[2])))))

@@ -1,0 +1,49 @@
+// One part of a report or a transcript. blocks.py defines the data.
+
+#import "entries.typ": render-incident, render-message, render-system-event
+#import "sections.typ": *
+#import "theme.typ": *
+
+#let (setup, blocks, is_first_part, is_whole) = json(sys.inputs.data_name)
+
+#let header = context if not (is_first_part and here().page() == 1) {
+  text(size: footer-size, fill: secondary-ink, strong(setup.title) + h(1fr) + setup.running_header)
+}
+
+#let footer = {
+  // A part does not know the page count, so page-numbers.typ numbers a document of several parts.
+  if is_whole { place-page-number() }
+  block(width: 100%, stroke: (top: hairline), inset: (top: 7pt), text(size: footer-size, fill: secondary-ink)[
+    Kinlog is not a law firm and gives no legal advice. Generated #setup.generated_at. \
+    Verify this file at #link(setup.verification_url)
+  ])
+}
+
+#set document(title: setup.title)
+#set page(paper: setup.paper, header: header, footer: footer, ..page-geometry)
+#set text(font: sans-fonts, size: 9pt, fill: ink, lang: "en", overhang: false)
+#set par(leading: 0.68em, spacing: 0.78em)
+#show heading: it => block(
+  width: 100%,
+  above: 24pt,
+  below: 14pt,
+  sticky: true,
+  inset: (bottom: 7pt),
+  stroke: (bottom: 1pt + heading-ink),
+  text(font: serif-fonts, size: 14pt, fill: heading-ink, it.body),
+)
+
+#let renderers = (
+  TitleBlock: render-title,
+  HeadingBlock: render-heading,
+  FieldsBlock: render-fields,
+  TableBlock: render-table,
+  NotesBlock: render-notes,
+  // A link cannot point into another part.
+  IncidentBlock: render-incident.with(has-links: is_whole),
+  MessageBlock: render-message.with(has-links: is_whole),
+  SystemEventBlock: render-system-event,
+  ExhibitPageBlock: render-exhibit-page,
+)
+
+#for data in blocks { renderers.at(data.type)(data) }

@@ -1,0 +1,142 @@
+"""Numbers the files that entries cite, and builds the exhibit section."""
+
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass, field
+from pathlib import Path
+
+from kinlog.adapters.storage import FileStorage
+from kinlog.core.errors import ContentTooLargeError, ErrorCode
+from kinlog.models.attachments import Attachment
+from kinlog.models.conversations import ConversationFile
+from kinlog.pdf.blocks import Block, ExhibitPageBlock, FileCitation, HeadingBlock, TableBlock
+from kinlog.pdf.exhibits import ConvertedFile, ExhibitPage, convert_file
+from kinlog.pdf.processes import map_concurrently
+from kinlog.reports.cited_files import CitedFile
+from kinlog.reports.formatting import DateFormatter, format_file_size
+from kinlog.reports.initials import NameRedactor
+from kinlog.sync.records import AttachmentSummary
+
+# Merging holds every exhibit in memory.
+MAX_EXHIBIT_BYTES = 400 * 1024**2
+MAX_EXHIBIT_PAGE_COUNT = 5000
+MAX_LISTED_ENTRY_COUNT = 12
+NOT_UPLOADED_WARNING = "Not yet uploaded: Kinlog has this file's name and hash, but not the file."
+REMOVED_WARNING = "Removed from the entry in a later version."
+
+SourceFile = Attachment | ConversationFile
+
+
+@dataclass(frozen=True)
+class Exhibit:
+    number: int
+    title: str
+    sha256: str
+    pages: list[ExhibitPage]
+    entry_numbers: list[int] = field(default_factory=list)
+
+    def describe_entries(self) -> str:
+        numbers = ", ".join(map(str, self.entry_numbers[:MAX_LISTED_ENTRY_COUNT]))
+        unlisted_count = len(self.entry_numbers) - MAX_LISTED_ENTRY_COUNT
+        if unlisted_count > 0:
+            return f"entries {numbers} and {unlisted_count} more"
+        return f"entry {numbers}" if len(self.entry_numbers) == 1 else f"entries {numbers}"
+
+
+def convert_exhibit_files(
+    storage: FileStorage, files: Sequence[SourceFile], work_directory: Path, report_progress: Callable[[float], None]
+) -> dict[str, ConvertedFile]:
+    """Convert each uploaded file once. The result is keyed by storage key."""
+    mimes_by_key = {file.storage_key: file.mime for file in files if file.uploaded_at is not None}
+    converted_files = map_concurrently(
+        lambda key: convert_file(storage.get_path(key), mimes_by_key[key], work_directory),
+        list(mimes_by_key),
+        report_progress,
+    )
+    pages = [page for converted_file in converted_files for page in converted_file.pages]
+    size_bytes = sum(path.stat().st_size for path in {page.path for page in pages})
+    if size_bytes > MAX_EXHIBIT_BYTES or len(pages) > MAX_EXHIBIT_PAGE_COUNT:
+        detail = f"exhibits with size_bytes={size_bytes} and page_count={len(pages)} exceed the limit"
+        raise ContentTooLargeError(ErrorCode.REPORT_TOO_LARGE, detail)
+    return dict(zip(mimes_by_key, converted_files, strict=True))
+
+
+@dataclass(frozen=True)
+class CitationIndex:
+    """Exhibit numbers follow the order of the `cite_file` calls."""
+
+    dates: DateFormatter
+    redactor: NameRedactor
+    converted_files: dict[str, ConvertedFile]
+    exhibits: dict[str, Exhibit] = field(default_factory=dict)
+    cited_files: dict[str, CitedFile] = field(default_factory=dict)
+
+    def cite_file(self, file: SourceFile, entry_number: int, document_title: str | None = None) -> FileCitation:
+        name = self.redactor.redact_label(file.file_name)
+        if document_title is not None:
+            name = f"{self.redactor.redact_text(document_title)} ({name})"
+        converted_file = self.converted_files.get(file.storage_key, ConvertedFile())
+        exhibit_number = None
+        if converted_file.pages:
+            new_exhibit = Exhibit(len(self.exhibits) + 1, name, file.sha256, converted_file.pages)
+            exhibit = self.exhibits.setdefault(file.storage_key, new_exhibit)
+            exhibit.entry_numbers.append(entry_number)
+            exhibit_number = exhibit.number
+        size = format_file_size(file.size_bytes)
+        if file.uploaded_at is None:
+            self._record_file(file, None, entry_number, None)
+            return FileCitation(name, size, file.sha256, warning=NOT_UPLOADED_WARNING)
+        self._record_file(file, file.storage_key, entry_number, exhibit_number)
+        details = f"{size} · uploaded {self.dates.format_timestamp(file.uploaded_at)}"
+        return FileCitation(name, details, file.sha256, exhibit_number, converted_file.warning)
+
+    def cite_removed_file(self, file: AttachmentSummary, entry_number: int) -> FileCitation:
+        """The author may have attached the file by mistake, so it is neither appended nor offered as an original."""
+        self._record_file(file, None, entry_number, None)
+        name = self.redactor.redact_label(file.file_name)
+        return FileCitation(name, format_file_size(file.size_bytes), file.sha256, warning=REMOVED_WARNING)
+
+    def _record_file(
+        self,
+        file: SourceFile | AttachmentSummary,
+        storage_key: str | None,
+        entry_number: int,
+        exhibit_number: int | None,
+    ) -> None:
+        cited_file = CitedFile(
+            id=file.id,
+            file_name=self.redactor.redact_label(file.file_name),
+            mime=file.mime,
+            size_bytes=file.size_bytes,
+            sha256=file.sha256,
+            storage_key=storage_key,
+            entry_number=entry_number,
+            exhibit_number=exhibit_number,
+        )
+        self.cited_files.setdefault(storage_key or str(file.id), cited_file)
+
+
+def build_exhibit_blocks(exhibits: Sequence[Exhibit]) -> list[Block]:
+    if not exhibits:
+        return []
+    index_rows = [
+        [f"Exhibit {exhibit.number}", exhibit.title, exhibit.describe_entries().capitalize(), str(len(exhibit.pages))]
+        for exhibit in exhibits
+    ]
+    page_blocks = [
+        ExhibitPageBlock(
+            exhibit_number=exhibit.number,
+            title=exhibit.title,
+            details=f"Cited in {exhibit.describe_entries()} · Sheet {index + 1} of {len(exhibit.pages)}",
+            sha256=exhibit.sha256,
+            source_name=page.path.name,
+            source_page_number=page.page_number,
+            is_first_page=index == 0,
+        )
+        for exhibit in exhibits
+        for index, page in enumerate(exhibit.pages)
+    ]
+    return [
+        HeadingBlock("Index of exhibits", starts_page=True),
+        TableBlock("", ["Exhibit", "File", "Cited in", "Sheets"], index_rows, [2, 8, 3.5, 1.2]),
+        *page_blocks,
+    ]

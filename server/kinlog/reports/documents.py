@@ -1,0 +1,74 @@
+"""What a report and a transcript share: month headings, the page setup and the verification record."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from datetime import datetime
+from itertools import groupby
+from pathlib import Path
+from uuid import UUID
+
+from kinlog.adapters.storage import compute_file_digest
+from kinlog.jobs.service import JobContext, ProgressCallback
+from kinlog.models.reports import PdfVerification
+from kinlog.pdf.blocks import Block, HeadingBlock, PageSetup, TitleBlock
+from kinlog.pdf.renderer import render_pdf
+from kinlog.reports.cited_files import CitedFile
+from kinlog.reports.formatting import DateFormatter, get_paper
+from kinlog.reports.schemas import PdfRequest
+from kinlog.reports.verification import create_verification_code
+
+VERIFICATION_EXPLANATION = (
+    "A SHA-256 hash changes if its file changes. The address at the foot of each page shows the hash of this PDF."
+)
+# Merging and storing the file take the rest.
+RENDERED_PROGRESS = 0.9
+
+
+@dataclass(frozen=True)
+class Document:
+    title: str
+    blocks: list[Block]
+    entry_count: int
+    cited_files: list[CitedFile] = field(default_factory=list)
+
+
+def scale_progress(report_progress: ProgressCallback, start: float, end: float) -> ProgressCallback:
+    return lambda fraction: report_progress(start + fraction * (end - start))
+
+
+def insert_month_headings(
+    timed_blocks: Iterable[tuple[datetime, Block]], dates: DateFormatter, *, starts_page: bool
+) -> list[Block]:
+    blocks: list[Block] = []
+    for month, group in groupby(timed_blocks, key=lambda timed_block: dates.format_month(timed_block[0])):
+        blocks += [HeadingBlock(month, starts_page=starts_page and not blocks), *(block for _, block in group)]
+    return blocks
+
+
+def write_document(
+    context: JobContext, workspace_id: UUID, request: PdfRequest, document: Document, work_directory: Path
+) -> dict[str, object]:
+    """Render `document` to `context.output_path`, make it verifiable, and return the column values of its report."""
+    runtime = context.runtime
+    dates = DateFormatter(request)
+    code = create_verification_code()
+    generated_at = runtime.clock.get_current_time()
+    page_setup = PageSetup(
+        paper=get_paper(request.locale),
+        title=document.title,
+        running_header=dates.format_period(),
+        generated_at=dates.format_timestamp(generated_at),
+        verification_url=f"{runtime.settings.public_url.rstrip('/')}/verify/{code}",
+    )
+    blocks = [TitleBlock(document.title, dates.format_period()), *document.blocks]
+    report_progress = scale_progress(context.report_progress, 0, RENDERED_PROGRESS)
+    page_count = render_pdf(page_setup, blocks, work_directory, context.output_path, report_progress)
+    sha256 = compute_file_digest(context.output_path).sha256
+    with runtime.session_factory.begin() as session:
+        session.add(PdfVerification(code=code, workspace_id=workspace_id, generated_at=generated_at, sha256=sha256))
+    return {
+        "verification_code": code,
+        "page_count": page_count,
+        "entry_count": document.entry_count,
+        "cited_files": [cited_file.model_dump(mode="json") for cited_file in document.cited_files],
+    }
