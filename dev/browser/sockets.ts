@@ -1,3 +1,2 @@
-import type { SocketAdapter } from "@/services/device/sockets/types";
-
-export const browserSocketAdapter: SocketAdapter = {}; // SCAFFOLD
+// React Native and browsers have the same WebSocket API.
+export { nativeSocketAdapter as browserSocketAdapter } from "@/services/device/sockets/native";

@@ -1,3 +1,16 @@
+import { useLocalQuery } from "@/hooks/data/useLocalQuery";
+import {
+  countUnreadMessages,
+  listConversations,
+} from "@/services/database/queries/conversations";
+
 export function useUnreadCount(): number {
-  return 0; // SCAFFOLD
+  const { data } = useLocalQuery(["unreadCount"], (database) =>
+    listConversations(database).reduce(
+      (total, conversation) =>
+        total + countUnreadMessages(database, conversation),
+      0,
+    ),
+  );
+  return data ?? 0;
 }

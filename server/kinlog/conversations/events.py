@@ -1,8 +1,8 @@
 """Publishes committed changes to both members."""
 
 from kinlog.adapters.event_bus import EventBus
-from kinlog.conversations.frames import ConversationUpdatedFrame, MessageNewFrame
-from kinlog.conversations.schemas import ConversationResponse, MessageResponse
+from kinlog.conversations.frames import ConversationNewFrame, MessageNewFrame
+from kinlog.conversations.schemas import MessageResponse
 from kinlog.models.conversations import Conversation, Message
 from kinlog.realtime.events import publish_frame
 
@@ -15,6 +15,5 @@ def publish_message(event_bus: EventBus, conversation: Conversation, message: Me
     publish_frame(event_bus, conversation.member_ids, build_message_frame(message))
 
 
-def publish_conversation(event_bus: EventBus, conversation: Conversation) -> None:
-    frame = ConversationUpdatedFrame(conversation=ConversationResponse.model_validate(conversation))
-    publish_frame(event_bus, conversation.member_ids, frame)
+def publish_new_conversation(event_bus: EventBus, conversation: Conversation) -> None:
+    publish_frame(event_bus, conversation.member_ids, ConversationNewFrame(conversation_id=conversation.id))

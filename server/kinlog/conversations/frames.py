@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import PositiveInt, model_validator
 
-from kinlog.conversations.schemas import ConversationResponse, MessageReadResponse, MessageResponse
+from kinlog.conversations.schemas import MessageReadResponse, MessageResponse
 from kinlog.core.schemas import LongText
 from kinlog.realtime.frames import Frame
 
@@ -37,10 +37,10 @@ class MessageReadFrame(Frame, MessageReadResponse):
     type: Literal["message.read"] = "message.read"
 
 
-class ConversationUpdatedFrame(Frame):
-    type: Literal["conversation.updated"] = "conversation.updated"
-    conversation: ConversationResponse
+class ConversationNewFrame(Frame):
+    type: Literal["conversation.new"] = "conversation.new"
+    conversation_id: UUID
 
 
 ConversationClientFrame = MessageSendFrame | MessageReadRequestFrame
-ConversationServerFrame = MessageNewFrame | MessageReadFrame | ConversationUpdatedFrame
+ConversationServerFrame = MessageNewFrame | MessageReadFrame | ConversationNewFrame

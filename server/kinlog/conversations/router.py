@@ -78,7 +78,7 @@ def apply_change(
     conversation_id: UUID,
     change_conversation: Callable[[Conversation], SystemEvent | None],
 ) -> ConversationResponse:
-    """Commit a change together with the system message that records it, then publish both."""
+    """Commit a change together with the system message that records it. That message makes clients refetch."""
     current_time = runtime.clock.get_current_time()
     runtime.rate_limiter.enforce_limit(session, CHANGES_PER_USER, user_id, current_time)
     conversation = service.get_conversation(session, user_id, conversation_id, lock=True)
@@ -88,5 +88,4 @@ def apply_change(
         message = messages.append_message(session, conversation, user_id, system_event, current_time)
         session.commit()
         events.publish_message(runtime.event_bus, conversation, message)
-        events.publish_conversation(runtime.event_bus, conversation)
     return ConversationResponse.model_validate(conversation)

@@ -4,12 +4,19 @@ from kinlog.conversations import messages, reads, service
 from kinlog.conversations.events import build_message_frame
 from kinlog.conversations.files import get_uploaded_file
 from kinlog.conversations.frames import MessageReadFrame, MessageReadRequestFrame, MessageSendFrame
+from kinlog.models.conversations import Conversation
 from kinlog.rate_limits.service import RateLimit, increment_counter
 from kinlog.realtime.context import FrameContext, FrameHandlers
 from kinlog.realtime.events import publish_frame
-from kinlog.realtime.frames import PingFrame, PongFrame
+from kinlog.realtime.frames import Frame, PingFrame, PongFrame
 
 MESSAGES_PER_USER = RateLimit("messages_per_user", max_count=120, window=timedelta(minutes=1))
+
+
+def send_to_members(context: FrameContext, conversation: Conversation, frame: Frame) -> None:
+    # The acknowledgement bypasses the event bus, so that sending works while Redis is down.
+    context.send_reply(frame)
+    publish_frame(context.runtime.event_bus, conversation.member_ids, frame, except_id=context.connection_id)
 
 
 def handle_message_send(context: FrameContext, frame: MessageSendFrame) -> None:
@@ -27,11 +34,7 @@ def handle_message_send(context: FrameContext, frame: MessageSendFrame) -> None:
         content = messages.UserContent(frame.client_message_id, frame.body, attachment)
         message = messages.append_message(session, conversation, sender_id, content, context.current_time)
     session.commit()
-
-    message_frame = build_message_frame(message)
-    # The acknowledgement bypasses the event bus, so that sending works while Redis is down.
-    context.send_reply(message_frame)
-    publish_frame(context.runtime.event_bus, conversation.member_ids, message_frame, except_id=context.connection_id)
+    send_to_members(context, conversation, build_message_frame(message))
 
 
 def handle_message_read(context: FrameContext, frame: MessageReadRequestFrame) -> None:
@@ -40,7 +43,7 @@ def handle_message_read(context: FrameContext, frame: MessageReadRequestFrame) -
     read = reads.record_read(session, conversation, reader_id, frame.sequence_number, context.current_time)
     session.commit()
     if read:
-        publish_frame(context.runtime.event_bus, conversation.member_ids, MessageReadFrame.model_validate(read))
+        send_to_members(context, conversation, MessageReadFrame.model_validate(read))
 
 
 def handle_ping(context: FrameContext, _frame: PingFrame) -> None:

@@ -2,13 +2,15 @@ from datetime import timedelta
 from uuid import UUID
 
 from fastapi import APIRouter, Depends
+from fastapi.responses import HTMLResponse
 
-from kinlog.conversations.events import publish_conversation
+from kinlog.conversations.events import publish_new_conversation
 from kinlog.conversations.schemas import ConversationResponse
 from kinlog.dependencies import ClientAddress, CurrentTime, CurrentUser, DatabaseSession, RuntimeDependency
 from kinlog.invites import service
 from kinlog.invites.schemas import InviteCodeRequest, InvitePreview, InviteRequest, InviteResponse
 from kinlog.models.invites import Invite
+from kinlog.pages.rendering import render_page
 from kinlog.rate_limits.service import RateLimit
 from kinlog.runtime import Runtime
 
@@ -87,5 +89,14 @@ def accept_invite(
 ) -> ConversationResponse:
     conversation = service.accept_invite(session, user.id, body.code, current_time)
     session.commit()
-    publish_conversation(runtime.event_bus, conversation)
+    publish_new_conversation(runtime.event_bus, conversation)
     return ConversationResponse.model_validate(conversation)
+
+
+@router.get("/invite", response_class=HTMLResponse)
+def get_invite_page(runtime: RuntimeDependency) -> HTMLResponse:
+    """The page is the same for every invite, so it reveals nothing about one."""
+    settings = runtime.settings
+    return render_page(
+        "invite.html", ios_install_url=settings.ios_install_url, android_install_url=settings.android_install_url
+    )

@@ -1,0 +1,157 @@
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  gte,
+  inArray,
+  lt,
+  type SQL,
+  sql,
+} from "drizzle-orm";
+
+import { normalizeSearchText } from "@/domain/search";
+import type { Database } from "@/services/database/database";
+import {
+  conversations,
+  messages,
+  pendingMessages,
+} from "@/services/database/schema/messages";
+import type { Message, PendingMessage } from "@/types/messages";
+
+/** Excludes call logs and system entries. */
+export const IS_USER_MESSAGE = inArray(messages.type, ["text", "file"]);
+
+export type ThreadRange = {
+  /** The last of the earlier messages. Without it, the range ends at the newest message. */
+  anchor?: Pick<Message, "id" | "sentAt" | "sequenceNumber">;
+  earlierCount: number;
+  laterCount: number;
+};
+
+type ThreadPage = {
+  messages: Message[];
+  hasEarlier: boolean;
+  hasLater: boolean;
+};
+
+// sentAt comes first because a restored server reuses the sequence numbers of messages that this device keeps.
+function selectMessages(
+  database: Database,
+  conversationId: string,
+  direction: typeof asc,
+  limit: number,
+  condition?: SQL,
+): Message[] {
+  return database
+    .select()
+    .from(messages)
+    .where(and(eq(messages.conversationId, conversationId), condition))
+    .orderBy(direction(messages.sentAt), direction(messages.sequenceNumber))
+    .limit(limit)
+    .all();
+}
+
+export function findLastMessage(
+  database: Database,
+  conversationId: string,
+): Message | null {
+  return selectMessages(database, conversationId, desc, 1).at(0) ?? null;
+}
+
+/** Returns the messages of `range`, oldest first. */
+export function readThreadPage(
+  database: Database,
+  conversationId: string,
+  { anchor, earlierCount, laterCount }: ThreadRange,
+): ThreadPage {
+  const sortKey = sql`(${messages.sentAt}, ${messages.sequenceNumber})`;
+  const anchorKey =
+    anchor && sql`(${Date.parse(anchor.sentAt)}, ${anchor.sequenceNumber})`;
+  const earlier = selectMessages(
+    database,
+    conversationId,
+    desc,
+    earlierCount + 1,
+    anchorKey && sql`${sortKey} <= ${anchorKey}`,
+  );
+  const later = anchorKey
+    ? selectMessages(
+        database,
+        conversationId,
+        asc,
+        laterCount + 1,
+        sql`${sortKey} > ${anchorKey}`,
+      )
+    : [];
+  return {
+    messages: [
+      ...earlier.slice(0, earlierCount).reverse(),
+      ...later.slice(0, laterCount),
+    ],
+    hasEarlier: earlier.length > earlierCount,
+    hasLater: later.length > laterCount,
+  };
+}
+
+/** Returns the newest messages whose text or file name contains every word of `searchText`. */
+export function searchMessages(
+  database: Database,
+  conversationId: string,
+  searchText: string,
+  limit: number,
+): Message[] {
+  const words = normalizeSearchText(searchText).split(" ").filter(Boolean);
+  if (words.length === 0) return [];
+  const conditions = words.map(
+    (word) => sql`instr(${messages.searchText}, ${word}) > 0`,
+  );
+  return selectMessages(
+    database,
+    conversationId,
+    desc,
+    limit,
+    and(...conditions),
+  );
+}
+
+/** Returns when each text or file in any conversation was sent, for `startTime <= sentAt < endTime`. */
+export function listMessageTimes(
+  database: Database,
+  startTime: Date,
+  endTime: Date,
+): Pick<Message, "sentAt" | "isOwn">[] {
+  return database
+    .select({ sentAt: messages.sentAt, isOwn: messages.isOwn })
+    .from(messages)
+    .where(
+      and(
+        // Naming the conversations lets SQLite use the message_sent_at index.
+        inArray(
+          messages.conversationId,
+          database.select({ id: conversations.id }).from(conversations),
+        ),
+        gte(messages.sentAt, startTime.toISOString()),
+        lt(messages.sentAt, endTime.toISOString()),
+        IS_USER_MESSAGE,
+      ),
+    )
+    .all();
+}
+
+/** Oldest first. Without `conversationId`, it covers every conversation. */
+export function listPendingMessages(
+  database: Database,
+  conversationId?: string,
+): PendingMessage[] {
+  return database
+    .select()
+    .from(pendingMessages)
+    .where(
+      conversationId
+        ? eq(pendingMessages.conversationId, conversationId)
+        : undefined,
+    )
+    .orderBy(asc(pendingMessages.queueIndex))
+    .all();
+}
