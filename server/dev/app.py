@@ -45,5 +45,4 @@ def create_dev_app(runtime: Runtime, mailer: RecordingMailer) -> FastAPI:
         CORSMiddleware, allow_origin_regex=PREVIEW_ORIGIN_PATTERN, allow_methods=["*"], allow_headers=["*"]
     )
     app.add_api_route("/dev/emails", mailer.list_emails, include_in_schema=False)
-    app.include_router(speech.router, include_in_schema=False)
     return app
