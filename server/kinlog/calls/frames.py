@@ -8,6 +8,7 @@ from pydantic import Field, StringConstraints, model_validator
 from kinlog.adapters.ice_policy import IceConfiguration
 from kinlog.core.schemas import ApiModel
 from kinlog.models.calls import CallEndReason, CallMode
+from kinlog.realtime.frames import Frame
 
 MAX_SDP_LENGTH = 32_000
 MAX_CANDIDATE_LENGTH = 1_000
@@ -32,40 +33,40 @@ class IceCandidate(ApiModel):
     username_fragment: SdpToken | None = Field(default=None, exclude_if=is_none)
 
 
-class CallInviteFrame(ApiModel):
-    type: Literal["call.invite"]
+class CallInviteFrame(Frame):
+    type: Literal["call.invite"] = "call.invite"
     call_id: UUID
     conversation_id: UUID
     mode: CallMode
 
 
-class CallRingingFrame(ApiModel):
+class CallRingingFrame(Frame):
     """A device of the callee reports that it rings. The caller never receives this frame."""
 
-    type: Literal["call.ringing"]
+    type: Literal["call.ringing"] = "call.ringing"
     call_id: UUID
 
 
-class CallAcceptFrame(ApiModel):
-    type: Literal["call.accept"]
+class CallAcceptFrame(Frame):
+    type: Literal["call.accept"] = "call.accept"
     call_id: UUID
 
 
-class CallResumeFrame(ApiModel):
+class CallResumeFrame(Frame):
     """Requests the call's current state after the socket or the media connection dropped."""
 
-    type: Literal["call.resume"]
+    type: Literal["call.resume"] = "call.resume"
     call_id: UUID
 
 
-class CallEndFrame(ApiModel):
-    type: Literal["call.end"]
+class CallEndFrame(Frame):
+    type: Literal["call.end"] = "call.end"
     call_id: UUID
     failure: ConnectionFailure | None = None
 
 
-class CallSignalFrame(ApiModel):
-    type: Literal["call.signal"]
+class CallSignalFrame(Frame):
+    type: Literal["call.signal"] = "call.signal"
     call_id: UUID
     description: SessionDescription | None = Field(default=None, exclude_if=is_none)
     candidate: IceCandidate | None = Field(default=None, exclude_if=is_none)
@@ -77,10 +78,10 @@ class CallSignalFrame(ApiModel):
         return self
 
 
-class CallMediaFrame(ApiModel):
+class CallMediaFrame(Frame):
     """Tells the peer that the microphone or camera is off, which its media tracks do not report."""
 
-    type: Literal["call.media"]
+    type: Literal["call.media"] = "call.media"
     call_id: UUID
     is_muted: bool
     is_camera_on: bool
@@ -94,15 +95,15 @@ class CallAcceptedFrame(CallAcceptFrame):
     ice_configuration: IceConfiguration
 
 
-class CallDismissedFrame(ApiModel):
+class CallDismissedFrame(Frame):
     """Stops the ringing on the callee's devices after one of them accepted."""
 
-    type: Literal["call.dismiss"]
+    type: Literal["call.dismiss"] = "call.dismiss"
     call_id: UUID
 
 
-class CallEndedFrame(ApiModel):
-    type: Literal["call.end"]
+class CallEndedFrame(Frame):
+    type: Literal["call.end"] = "call.end"
     call_id: UUID
     end_reason: CallEndReason
 

@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+from collections.abc import Callable
 from datetime import datetime, timedelta
 from uuid import uuid4
 
@@ -11,6 +12,7 @@ from fastapi import WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 
 from kinlog.auth.sessions import AuthenticatedUser, authenticate_token
+from kinlog.calls.socket_handlers import CALL_TICK_SECONDS, CallSocketHandler
 from kinlog.core.errors import ApiError, ErrorCode, UnauthenticatedError, UnavailableError
 from kinlog.core.schemas import ApiModel
 from kinlog.rate_limits.service import RateLimit
@@ -55,18 +57,25 @@ class Connection:
         self._has_dropped_events = False
         self._frame_count = 0
         self._frame_count_expires_at = runtime.clock.get_current_time()
+        self._calls = CallSocketHandler()
+        self._frame_handlers = FRAME_HANDLERS | self._calls.frame_handlers
+        self._handler_lock = asyncio.Lock()
 
     async def exchange_frames(self) -> None:
         """Run until the client disconnects or its session is revoked, and raise the cause in an ExceptionGroup."""
         # Subscribing before auth.ok leaves no gap between the client's catch-up fetch and live events.
         unsubscribe = await run_in_threadpool(self._runtime.event_bus.add_subscriber, self._user.id, self)
         try:
+            await self._run_call_hook(self._calls.handle_open)
             await self._websocket.send_text(AuthOkFrame().model_dump_json())
             async with anyio.create_task_group() as task_group:
                 task_group.start_soon(self._write_frames)
                 task_group.start_soon(self._read_frames)
+                task_group.start_soon(self._run_call_ticks)
         finally:
             unsubscribe()
+            with anyio.CancelScope(shield=True):
+                await self._run_call_hook(self._calls.handle_close)
 
     def handle_event(self, payload: str) -> None:
         event = SOCKET_EVENT_ADAPTER.validate_json(payload)
@@ -107,11 +116,30 @@ class Connection:
                 self._enqueue_event(RevocationEvent())
                 continue
             try:
-                await run_in_threadpool(self._handle_frame, data)
+                async with self._handler_lock:
+                    await run_in_threadpool(self._handle_frame, data)
             except UnauthenticatedError:
                 raise
             except ApiError as error:
                 self._send_frame(build_error_frame(error, data))
+
+    async def _run_call_ticks(self) -> None:
+        while True:
+            await asyncio.sleep(CALL_TICK_SECONDS)
+            if self._calls.call_id:
+                await self._run_call_hook(self._calls.handle_tick)
+
+    async def _run_call_hook(self, hook: Callable[[FrameContext], None]) -> None:
+        def run_with_context() -> None:
+            with self._runtime.session_factory() as session:
+                current_time = self._runtime.clock.get_current_time()
+                hook(FrameContext(self._runtime, session, self._user, self._id, current_time, self._send_frame))
+
+        try:
+            async with self._handler_lock:
+                await run_in_threadpool(run_with_context)
+        except DATABASE_OUTAGE_ERRORS as error:
+            logger.error("Database unavailable in %s: %s", hook.__name__, type(error).__name__)
 
     def _handle_frame(self, data: str | bytes) -> None:
         current_time = self._runtime.clock.get_current_time()
@@ -121,7 +149,7 @@ class Connection:
                 self._enforce_frame_limit(current_time)
                 frame = parse_frame(CLIENT_FRAME_ADAPTER, data)
                 context = FrameContext(self._runtime, session, user, self._id, current_time, self._send_frame)
-                FRAME_HANDLERS[type(frame)](context, frame)
+                self._frame_handlers[type(frame)](context, frame)
         except DATABASE_OUTAGE_ERRORS as error:
             logger.error("Database unavailable: %s", type(error).__name__)
             raise UnavailableError(ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable") from None
