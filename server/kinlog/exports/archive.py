@@ -9,12 +9,12 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
-from pathlib import PurePosixPath
+from pathlib import Path, PurePosixPath
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 
 from pydantic_core import to_json
 
-from kinlog.adapters.storage import FileStorage, compute_file_digest
+from kinlog.adapters.storage import FileDigest, FileStorage, compute_file_digest
 from kinlog.exports.file_names import (
     add_content_extension,
     replace_unprintable_characters,
@@ -86,14 +86,17 @@ class ArchiveWriter:
             logger.error("storage_key=%s does not match its recorded sha256", file.storage_key)
             self.omit_file(file, OmissionReason.HASH_MISMATCH)
             return None
+        path = self._find_unused_path(file)
+        self.copy_file(path, source_path, digest)
+        return path
 
+    def copy_file(self, path: str, source_path: Path, digest: FileDigest) -> None:
         # Photos, videos and PDFs are compressed already.
-        entry_info = self._create_entry(self._find_unused_path(file), ZIP_STORED)
+        entry_info = self._create_entry(path, ZIP_STORED)
         entry_info.file_size = digest.size_bytes
         with source_path.open("rb") as source, self._zip_file.open(entry_info, "w") as entry:
             shutil.copyfileobj(source, entry, COPY_BUFFER_BYTES)
-        self._checksum_lines.append(f"{file.sha256}  {entry_info.filename}\n")
-        return entry_info.filename
+        self._checksum_lines.append(f"{digest.sha256}  {path}\n")
 
     def omit_file(self, file: SourceFile, reason: OmissionReason) -> None:
         name = replace_unprintable_characters(file.display_name)

@@ -22,7 +22,7 @@ def inspect_cited_file(storage: FileStorage, cited_file: CitedFile) -> ReportOri
     if cited_file.storage_key is not None:
         path = storage.get_path(cited_file.storage_key)
         original.is_available = path.exists()
-        original.has_gps_position = original.is_available and has_gps_position(path)
+        original.has_gps_position = original.is_available and has_gps_position(path.read_bytes())
     return original
 
 
@@ -30,7 +30,7 @@ def write_bundle(context: JobContext, report: Report, request: BundleRequest) ->
     with open_archive(context) as archive:
         if archive.add_file(describe_report_file(report, directory="")) is None:
             raise NotFoundError(f"file of report_id={report.id} not found")
-        for cited_file in iterate_with_progress(context, list_cited_files(report), start=0, end=1):
+        for cited_file in iterate_with_progress(context, list_cited_files(report)):
             source_file = describe_cited_file(cited_file)
             is_selected = cited_file.id in request.included_gps_file_ids
             if not is_selected and inspect_cited_file(context.runtime.storage, cited_file).has_gps_position:

@@ -4,8 +4,6 @@ import mimetypes
 import re
 import unicodedata
 
-import filetype
-
 MAX_STEM_BYTES = 100
 # Control, format (such as U+202E), surrogate, unassigned and line separator characters.
 UNPRINTABLE_CATEGORIES = {"Cc", "Cf", "Cs", "Cn", "Zl", "Zp"}
@@ -14,6 +12,7 @@ WINDOWS_DEVICE_NAME_PATTERN = re.compile(r"(con|prn|aux|nul|com\d|lpt\d) *(\.|$)
 EXTENSION_PATTERN = re.compile(r"\.[A-Za-z0-9]{1,8}\Z")
 # Python's built-in table, without the machine's mime.types files.
 MIME_TYPES = mimetypes.MimeTypes()
+UNKNOWN_MIME = "application/octet-stream"
 
 
 def replace_unprintable_characters(text: str) -> str:
@@ -38,9 +37,8 @@ def sanitize_file_name(display_name: str) -> str:
 
 def add_content_extension(file_name: str, mime: str) -> str:
     """Append the extension of `mime` to a name that has none, or to an image named as another format."""
-    content_type = filetype.get_type(mime=mime)
+    content_extensions = MIME_TYPES.guess_all_extensions(mime, strict=False)
     extension = split_extension(file_name)[1].lower()
-    if content_type is None or extension == f".{content_type.extension}":
+    if mime == UNKNOWN_MIME or not content_extensions or extension in content_extensions:
         return file_name
-    is_misnamed_image = mime.startswith("image/") and MIME_TYPES.guess_type(f"file{extension}")[0] != mime
-    return f"{file_name}.{content_type.extension}" if is_misnamed_image or not extension else file_name
+    return file_name + content_extensions[0] if mime.startswith("image/") or not extension else file_name

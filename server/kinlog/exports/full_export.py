@@ -5,16 +5,19 @@ from uuid import UUID
 from sqlalchemy import select
 
 from kinlog.auth.schemas import UserResponse
-from kinlog.exports import workspace_entries
+from kinlog.conversations.service import list_conversations
+from kinlog.exports import conversation_entries, workspace_entries
 from kinlog.exports.archive import ArchiveWriter, open_archive
 from kinlog.exports.bundle import describe_report_file
-from kinlog.exports.progress import iterate_with_progress
+from kinlog.exports.file_names import sanitize_file_name
+from kinlog.exports.progress import iterate_with_progress, scale_progress
 from kinlog.exports.schemas import ExportRequest
 from kinlog.jobs.service import JobContext
 from kinlog.models.accounts import User, Workspace
 from kinlog.models.attachments import Attachment
 from kinlog.models.jobs import JobState
 from kinlog.models.reports import Report
+from kinlog.reports.schemas import TranscriptRequest
 
 FORMAT_VERSION = 1
 README_TEXT = """\
@@ -38,7 +41,8 @@ Kinlog is not a law firm and gives no legal advice.
 
 
 def write_full_export(context: JobContext, workspace_id: UUID, request: ExportRequest) -> None:
-    user = context.session.get_one(User, context.session.get_one(Workspace, workspace_id).owner_id)
+    workspace = context.session.get_one(Workspace, workspace_id)
+    user = context.session.get_one(User, workspace.owner_id)
     account = {
         "formatVersion": FORMAT_VERSION,
         "exportedAt": context.runtime.clock.get_current_time(),
@@ -47,8 +51,9 @@ def write_full_export(context: JobContext, workspace_id: UUID, request: ExportRe
     with open_archive(context) as archive:
         archive.add_text("README.txt", [README_TEXT])
         archive.add_json_object("account.json", account)
-        add_workspace(archive, context, workspace_id)
-        add_reports(archive, context, workspace_id)
+        add_workspace(archive, scale_progress(context, 0.0, 0.65), workspace_id)
+        add_reports(archive, scale_progress(context, 0.65, 0.7), workspace_id)
+        add_conversations(archive, scale_progress(context, 0.7, 1.0), workspace, request)
 
 
 def add_workspace(archive: ArchiveWriter, context: JobContext, workspace_id: UUID) -> None:
@@ -57,7 +62,7 @@ def add_workspace(archive: ArchiveWriter, context: JobContext, workspace_id: UUI
     attachments = list(workspace_entries.iterate_rows(session, Attachment, workspace_id))
     exported_attachments = [
         workspace_entries.add_attachment(archive, session, attachment)
-        for attachment in iterate_with_progress(context, attachments, start=0.05, end=0.65)
+        for attachment in iterate_with_progress(context, attachments)
     ]
     archive.add_json_array("records/attachments.json", exported_attachments)
     workspace_entries.add_incident_csv(archive, session, workspace_id, exported_attachments)
@@ -67,5 +72,20 @@ def add_reports(archive: ArchiveWriter, context: JobContext, workspace_id: UUID)
     reports = context.session.scalars(
         select(Report).filter_by(workspace_id=workspace_id, state=JobState.DONE).order_by(Report.created_at)
     ).all()
-    for report in iterate_with_progress(context, reports, start=0.65, end=0.7):
+    for report in iterate_with_progress(context, reports):
         archive.add_file(describe_report_file(report, directory="reports"))
+
+
+def add_conversations(
+    archive: ArchiveWriter, context: JobContext, workspace: Workspace, request: ExportRequest
+) -> None:
+    conversations = list_conversations(context.session, workspace.owner_id)
+    for index, conversation in enumerate(conversations):
+        step = scale_progress(context, index / len(conversations), (index + 1) / len(conversations))
+        other_member = conversation.get_member(conversation.get_other_member_id(workspace.owner_id))
+        directory = f"conversations/{index + 1} {sanitize_file_name(other_member.display_name)}"
+        transcript_request = TranscriptRequest(conversation_id=conversation.id, **dict(request))
+        conversation_entries.add_messages(archive, scale_progress(step, 0.0, 0.3), conversation, directory)
+        conversation_entries.add_transcript(
+            archive, scale_progress(step, 0.3, 1.0), workspace.id, transcript_request, directory
+        )

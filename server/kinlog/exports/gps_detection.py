@@ -11,7 +11,6 @@ import zlib
 from collections.abc import Iterator
 from contextlib import suppress
 from itertools import islice
-from pathlib import Path
 from zipfile import ZIP_DEFLATED, BadZipFile, ZipFile
 
 from kinlog.models.attachments import MAX_FILE_SIZE_BYTES
@@ -45,12 +44,11 @@ MAX_BLOCK_BYTES = 256 * 1024
 MAX_IFD_ENTRY_COUNT = 256
 
 
-def has_gps_position(path: Path) -> bool:
-    content = path.read_bytes()
-    return contains_gps_position(content) or contains_gps_position(read_encoded_metadata(content))
+def has_gps_position(content: bytes) -> bool:
+    return has_gps_signature(content) or has_gps_signature(read_encoded_metadata(content))
 
 
-def contains_gps_position(content: bytes) -> bool:
+def has_gps_signature(content: bytes) -> bool:
     return any(
         has_exif_coordinates(memoryview(content)[header.start() :], byte_order)
         for byte_order, pattern in TIFF_HEADER_PATTERNS.items()

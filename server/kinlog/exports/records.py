@@ -1,10 +1,11 @@
-"""Where exported records differ from the records of the sync API."""
+"""Where exported records differ from the records of the API."""
 
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from pydantic import field_serializer
 
+from kinlog.conversations.schemas import MessageResponse
 from kinlog.models.incidents import TimePrecision
 from kinlog.sync.records import (
     AttachmentRecord,
@@ -13,6 +14,8 @@ from kinlog.sync.records import (
     IncidentRevisionRecord,
     IncidentSnapshot,
 )
+
+FETCH_ROW_COUNT = 500
 
 
 class ExportedIncidentContent(IncidentContent):
@@ -44,3 +47,8 @@ class ExportedRevision(IncidentRevisionRecord):
 class ExportedAttachment(AttachmentRecord):
     # Relative to the archive's root. None when the file is omitted.
     path: str | None = None
+
+
+class ExportedMessage(MessageResponse):
+    read_at: datetime | None = None
+    attachment_path: str | None = None

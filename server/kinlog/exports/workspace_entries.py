@@ -10,15 +10,14 @@ from sqlalchemy.orm import Session
 
 from kinlog.exports.archive import ArchiveWriter, SourceFile
 from kinlog.exports.incident_csv import IncidentReferences, serialize_incidents
-from kinlog.exports.records import ExportedAttachment, ExportedIncident, ExportedRevision
+from kinlog.exports.records import FETCH_ROW_COUNT, ExportedAttachment, ExportedIncident, ExportedRevision
 from kinlog.models.attachments import Attachment, AttachmentOwnerType
 from kinlog.models.calendar import CalendarEvent
 from kinlog.models.family import Child, Contact, Document, KeyInfo
-from kinlog.models.incidents import Category, Incident, IncidentRevision
+from kinlog.models.incidents import Category, Incident, IncidentRevision, IncidentStatus
 from kinlog.models.sync import SyncedRow
 from kinlog.sync import records
 
-FETCH_ROW_COUNT = 500
 RECORD_FILES: dict[str, tuple[type[SyncedRow], type[records.SyncedRecord]]] = {
     "incidents": (Incident, ExportedIncident),
     "incident_revisions": (IncidentRevision, ExportedRevision),
@@ -75,7 +74,11 @@ def add_incident_csv(
     archive: ArchiveWriter, session: Session, workspace_id: UUID, attachments: list[ExportedAttachment]
 ) -> None:
     references = load_incident_references(session, workspace_id, attachments)
-    incidents = (incident for incident in iterate_rows(session, Incident, workspace_id) if incident.deleted_at is None)
+    incidents = (
+        incident
+        for incident in iterate_rows(session, Incident, workspace_id)
+        if incident.deleted_at is None and incident.status is IncidentStatus.SAVED
+    )
     archive.add_text("incidents.csv", serialize_incidents(incidents, references))
 
 
