@@ -19,8 +19,9 @@ export type Workspace = {
 };
 
 /** `write` must be synchronous: an async callback would not roll back. */
-export function runLocalWrite<Result>(
+export function runWrite<Result>(
   workspace: Workspace,
+  origin: ChangeOrigin,
   write: (context: WriteContext) => Result,
 ): Result {
   const result = workspace.database.transaction((transaction) =>
@@ -30,6 +31,13 @@ export function runLocalWrite<Result>(
       currentTime: new Date(),
     }),
   );
-  workspace.databaseChanges.emit("local");
+  workspace.databaseChanges.emit(origin);
   return result;
+}
+
+export function runLocalWrite<Result>(
+  workspace: Workspace,
+  write: (context: WriteContext) => Result,
+): Result {
+  return runWrite(workspace, "local", write);
 }

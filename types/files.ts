@@ -16,3 +16,6 @@ export type FileReference = AttachmentSummary & {
 };
 
 export type UploadState = "pending" | "uploading" | "done" | "failed";
+
+/** A fraction from 0 to 1 for each attachment ID that is uploading. */
+export type UploadProgress = Record<string, number>;

@@ -1,7 +1,9 @@
-
 import type { ServerConfig } from "@/services/api/client";
 import { AppError } from "@/services/api/errors";
+import type { PushRequest } from "@/types/api";
 import { type AxiosAdapter, AxiosError } from "axios";
+
+import { InMemorySyncStore } from "./syncStore";
 
 type FakeRequest = {
   body: unknown;
@@ -17,7 +19,25 @@ export class InMemoryApi implements ServerConfig {
   readonly url = "https://kinlog.example";
   private readonly handlers = new Map<string, RouteHandler>();
 
-  /** `route` has the form "GET /reports/{id}". */
+  readonly syncStore = new InMemorySyncStore();
+
+  constructor() {
+    const { syncStore } = this;
+    this.setHandler("POST /sync/push", ({ body }) =>
+      syncStore.pushMutations(body as PushRequest),
+    );
+    this.setHandler("GET /sync/pull", ({ query }) =>
+      syncStore.pullChanges(Number(query.get("since"))),
+    );
+    this.setHandler("PUT /files/{id}", ({ body, pathParameters: [id] }) =>
+      syncStore.storeFile(id, body as Uint8Array),
+    );
+    this.setHandler("GET /files/{id}", ({ pathParameters: [id] }) =>
+      syncStore.readFile(id),
+    );
+  }
+
+  /** `route` has the form "GET /reports/{id}". The handler that was added last takes precedence. */
   setHandler(route: string, handler: RouteHandler): void {
     this.handlers.set(route, handler);
   }
@@ -28,7 +48,7 @@ export class InMemoryApi implements ServerConfig {
     body: unknown,
   ): Promise<FakeResponse> {
     const { pathname, searchParams } = new URL(url);
-    for (const [route, handler] of this.handlers) {
+    for (const [route, handler] of [...this.handlers].reverse()) {
       const match = `${method} ${pathname}`.match(
         `^${route.replace(/\{\w+\}/g, "([^/]+)")}$`,
       );

@@ -1,11 +1,15 @@
+import { eq } from "drizzle-orm";
+
 import { toCalendarDate } from "@/domain/dates";
 import { normalizeSearchText } from "@/domain/search";
 import type { Incident } from "@/types/records";
 
+import type { Database } from "./database";
 import { attachments } from "./schema/attachments";
 import { calendarEvents } from "./schema/calendar";
 import { children, contacts, documents, keyInfoEntries } from "./schema/family";
 import { categories, incidentRevisions, incidents } from "./schema/incidents";
+import type { MutableEntityType } from "./schema/sync";
 
 export const RECORD_TABLES = {
   attachment: attachments,
@@ -18,6 +22,20 @@ export const RECORD_TABLES = {
   incident_revision: incidentRevisions,
   key_info: keyInfoEntries,
 };
+
+export type RecordRow<Type extends MutableEntityType = MutableEntityType> =
+  (typeof RECORD_TABLES)[Type]["$inferSelect"];
+
+/** Also finds a soft-deleted record. */
+export function findRecord<Type extends MutableEntityType>(
+  database: Database,
+  entityType: Type,
+  id: string,
+): RecordRow<Type> | undefined {
+  const table = RECORD_TABLES[entityType as MutableEntityType];
+  return database.select().from(table).where(eq(table.id, id)).get() as
+    RecordRow<Type> | undefined;
+}
 
 function getStatedDate({
   occurredAt,

@@ -4,15 +4,16 @@ import { eq } from "drizzle-orm";
 import type { Database } from "@/services/database/database";
 import {
   addDerivedColumns,
+  findRecord,
   RECORD_TABLES,
 } from "@/services/database/recordTables";
-import {
-  type MutableEntityType,
-  outbox,
-} from "@/services/database/schema/sync";
+import type { MutableEntityType } from "@/services/database/schema/sync";
 import type { MutationOperation, PushRequest } from "@/types/api";
 import type { ImportedFile } from "@/types/files";
 import type { Attachment } from "@/types/records";
+
+import { applyMutation, buildCreation } from "./mutations";
+import { enqueueMutations } from "./outbox";
 
 export type WriteContext = {
   transaction: Database;
@@ -24,22 +25,6 @@ type Fields<Type extends MutableEntityType> = NonNullable<
   Extract<PushRequest["mutations"][number], { entityType: Type }>["fields"]
 >;
 
-function enqueueMutation(
-  context: WriteContext,
-  entityType: MutableEntityType,
-  entityId: string,
-  operation: MutationOperation,
-  fields: Record<string, unknown> = {},
-): string {
-  const mutationId = context.createId();
-  const editedAt = context.currentTime.toISOString();
-  context.transaction
-    .insert(outbox)
-    .values({ mutationId, entityType, entityId, operation, fields, editedAt })
-    .run();
-  return mutationId;
-}
-
 function updateRow(
   { transaction }: WriteContext,
   entityType: MutableEntityType,
@@ -48,6 +33,37 @@ function updateRow(
 ): void {
   const table = RECORD_TABLES[entityType];
   transaction.update(table).set(values).where(eq(table.id, id)).run();
+}
+
+/** Returns the mutation's ID. */
+function mutateRecord(
+  context: WriteContext,
+  entityType: MutableEntityType,
+  entityId: string,
+  operation: MutationOperation,
+  fields: Record<string, unknown> = {},
+): string {
+  const storedRow = findRecord(context.transaction, entityType, entityId);
+  if (!storedRow)
+    throw new Error(`entityType=${entityType} entityId=${entityId} not found`);
+  const mutationId = context.createId();
+  const editedAt = context.currentTime.toISOString();
+  const mutation = {
+    mutationId,
+    entityType,
+    entityId,
+    operation,
+    fields,
+    editedAt,
+  };
+  updateRow(
+    context,
+    entityType,
+    entityId,
+    addDerivedColumns(entityType, applyMutation(storedRow, mutation)),
+  );
+  enqueueMutations(context.transaction, [mutation]);
+  return mutationId;
 }
 
 /** Returns the record's ID. */
@@ -59,17 +75,16 @@ export function createRecord<Type extends MutableEntityType>(
 ): string {
   const table = RECORD_TABLES[entityType as MutableEntityType];
   const createdAt = context.currentTime.toISOString();
-  const row = {
-    ...fields,
-    id,
-    createdAt,
-    updatedAt: createdAt,
-  } as typeof table.$inferInsert;
+  const mutation = buildCreation(entityType, id, fields, createdAt);
+  const row = applyMutation(
+    { id, createdAt },
+    mutation,
+  ) as typeof table.$inferInsert;
   context.transaction
     .insert(table)
     .values(addDerivedColumns(entityType, row))
     .run();
-  enqueueMutation(context, entityType, id, "upsert", fields);
+  enqueueMutations(context.transaction, [mutation]);
   return id;
 }
 
@@ -83,22 +98,7 @@ export function updateRecord<Type extends MutableEntityType>(
   id: string,
   changedFields: Fields<Type>,
 ): string {
-  const table = RECORD_TABLES[entityType as MutableEntityType];
-  const storedRow = context.transaction
-    .select()
-    .from(table)
-    .where(eq(table.id, id))
-    .get();
-  if (!storedRow)
-    throw new Error(`entityType=${entityType} id=${id} not found`);
-  const row: Record<string, unknown> = {
-    ...storedRow,
-    ...(changedFields as object),
-    updatedAt: context.currentTime.toISOString(),
-    deletedAt: null,
-  };
-  updateRow(context, entityType, id, addDerivedColumns(entityType, row));
-  return enqueueMutation(context, entityType, id, "upsert", changedFields);
+  return mutateRecord(context, entityType, id, "upsert", changedFields);
 }
 
 export function deleteRecord(
@@ -106,10 +106,7 @@ export function deleteRecord(
   entityType: MutableEntityType,
   id: string,
 ): void {
-  updateRow(context, entityType, id, {
-    deletedAt: context.currentTime.toISOString(),
-  });
-  enqueueMutation(context, entityType, id, "delete");
+  mutateRecord(context, entityType, id, "delete");
 }
 
 export function restoreRecord(
@@ -117,8 +114,7 @@ export function restoreRecord(
   entityType: MutableEntityType,
   id: string,
 ): void {
-  updateRow(context, entityType, id, { deletedAt: null });
-  enqueueMutation(context, entityType, id, "restore");
+  mutateRecord(context, entityType, id, "restore");
 }
 
 export function createAttachment(

@@ -14,6 +14,7 @@ from kinlog.models.incidents import Incident, IncidentRevision
 from kinlog.models.sync import AppliedMutation, EditableRow, Tombstone
 from kinlog.sync.batch import PushBatch
 from kinlog.sync.references import iterate_references
+from kinlog.sync.replay import pop_superseded_changes
 from kinlog.sync.rows import EDITABLE_MODELS, Row
 from kinlog.sync.rules import MutationRejectedError, check_row
 from kinlog.sync.schemas import Mutation, MutationOperation
@@ -51,8 +52,7 @@ def apply_mutation(batch: PushBatch, mutation: Mutation) -> Row:
     applied_mutation = {
         "id": mutation.mutation_id,
         "entity_id": mutation.entity_id,
-        # No replay is older than the creation of its row, so a creation supersedes nothing.
-        "column_names": list(changes) if stored_row else [],
+        "column_names": list(changes),
         "applied_at": min(mutation.applied_at or batch.current_time, batch.current_time),
     }
     batch.put_row(AppliedMutation, applied_mutation)
@@ -89,19 +89,6 @@ def build_changes(mutation: Mutation, previous_row: Row, current_time: datetime)
             return {"deleted_at": previous_row["deleted_at"] or current_time}
         case MutationOperation.RESTORE:
             return {"deleted_at": None}
-
-
-def pop_superseded_changes(batch: PushBatch, mutation: Mutation, changes: Row) -> Row:
-    """Remove from `changes` the columns that were set again after a replayed `mutation` first applied."""
-    if mutation.applied_at is None:
-        return {}
-    newer_columns = {
-        column_name
-        for applied_mutation in batch.list_applied_mutations(mutation.entity_id)
-        if applied_mutation["applied_at"] > mutation.applied_at
-        for column_name in applied_mutation["column_names"]
-    }
-    return {name: changes.pop(name) for name in newer_columns if name in changes}
 
 
 def get_reference_names(batch: PushBatch, incident: Row) -> dict[UUID, str]:

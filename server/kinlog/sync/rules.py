@@ -63,11 +63,13 @@ def check_child(batch: PushBatch, child: Row, changes: Row) -> None:
         raise MutationRejectedError(ErrorCode.INVALID_FIELDS, ["birth_date"])
 
 
-def check_calendar_event(_batch: PushBatch, event: Row, changes: Row) -> None:
+def check_calendar_event(batch: PushBatch, event: Row, _changes: Row) -> None:
     if event["ends_at"] < event["starts_at"]:
         raise MutationRejectedError(ErrorCode.INVALID_FIELDS, ["starts_at", "ends_at"])
+    stored_event = batch.find_row(CalendarEvent, event["id"]) or {}
+    end_date = event["repeat_until"]
     # One occurrence may be moved past the end of its series, so only a new repeat_until is checked.
-    if end_date := changes.get("repeat_until"):
+    if end_date not in (None, stored_event.get("repeat_until")):
         start_date = event["starts_at"].astimezone(ZoneInfo(event["time_zone"])).date()
         # A tuple, because 29 February has no counterpart two years later.
         latest_end = (start_date.year + MAX_SERIES_YEARS, start_date.month, start_date.day)

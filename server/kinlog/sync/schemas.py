@@ -218,4 +218,7 @@ class PullResponse(ApiModel):
     changes: list[Change]
     next_cursor: int
     has_more: bool
+    latest_applied_at: datetime | None = Field(
+        description="On the last page of a pull that found new versions: the newest `appliedAt` that it includes."
+    )
     sync_epoch: UUID

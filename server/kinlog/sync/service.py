@@ -7,6 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from kinlog.core.errors import ErrorCode
@@ -14,6 +15,7 @@ from kinlog.models.accounts import Workspace
 from kinlog.models.sync import AppliedMutation
 from kinlog.sync.batch import PushBatch
 from kinlog.sync.mutations import apply_mutation
+from kinlog.sync.replay import is_redundant_creation
 from kinlog.sync.rows import EDITABLE_MODELS, RECORD_SCHEMAS, RecordJson, load_records, match_ids
 from kinlog.sync.rules import MutationRejectedError
 from kinlog.sync.schemas import InvalidMutation, Mutation, MutationStatus
@@ -55,6 +57,8 @@ def process_mutation(batch: PushBatch, mutation: Mutation | InvalidMutation) -> 
         return result | describe_rejection(ErrorCode.INVALID_FIELDS, mutation.error_fields)
     if applied_mutation := batch.find_row(AppliedMutation, mutation.mutation_id):
         return result | {"status": MutationStatus.DUPLICATE, "appliedAt": applied_mutation["applied_at"]}
+    if is_redundant_creation(batch, mutation):
+        return result | {"status": MutationStatus.DUPLICATE, "appliedAt": mutation.applied_at}
     try:
         applied_mutation = apply_mutation(batch, mutation)
     except MutationRejectedError as error:
@@ -93,9 +97,15 @@ def pull_changes(session: Session, workspace_id: UUID, since: int) -> dict[str, 
         for record in load_records(session, model, workspace_id, model.sync_version.between(since + 1, next_cursor))
     ]
     changes.sort(key=lambda change: change["record"]["syncVersion"])
+    is_last_page = since < next_cursor == workspace.sync_version
     return {
         "changes": changes,
         "nextCursor": next_cursor,
         "hasMore": next_cursor < workspace.sync_version,
+        "latestAppliedAt": get_latest_applied_at(session, workspace_id) if is_last_page else None,
         "syncEpoch": workspace.sync_epoch,
     }
+
+
+def get_latest_applied_at(session: Session, workspace_id: UUID) -> datetime | None:
+    return session.scalar(select(func.max(AppliedMutation.applied_at)).filter_by(workspace_id=workspace_id))

@@ -19,6 +19,8 @@ export const outbox = sqliteTable(
       .notNull()
       .default("pending"),
     errorCode: text().$type<ErrorCode>(),
+    /** The server time at which the mutation was first applied. */
+    appliedAt: timestamp(),
   },
   (table) => [
     index("outbox_state").on(table.state),
@@ -30,4 +32,6 @@ export const outbox = sqliteTable(
 export const syncCursors = sqliteTable("sync_cursor", {
   syncEpoch: text().primaryKey(),
   syncVersion: integer().notNull(),
+  /** The local records include every mutation that the server had applied by this time. */
+  latestAppliedAt: timestamp(),
 });
