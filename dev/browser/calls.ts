@@ -29,7 +29,7 @@ function VideoView({ stream, isMirrored }: VideoViewProps): ReactNode {
 }
 
 function releaseStream(stream: CallStream): void {
-  for (const track of stream.getTracks()) track.stop();
+  for (const track of (stream as MediaStream).getTracks()) track.stop();
 }
 
 async function requestPermission(name: CallPermission): Promise<boolean> {

@@ -1,4 +1,9 @@
+import { formatDuration } from "@/domain/formatting";
 import type { CallEndReason, CallMode } from "@/types/api";
+
+import type { CallPhase } from "./callPhase";
+
+export type EndNotice = { title: string; message: string };
 
 export const CALL_MODE_LABELS: Record<CallMode, string> = {
   voice: "Voice call",
@@ -40,7 +45,22 @@ export const END_NOTICES: Partial<Record<CallEndReason, EndNotice>> = {
   },
 };
 
-export type EndNotice = { title: string; message: string };
+const PHASE_LABELS = {
+  incoming: "Incoming call",
+  outgoing: "Calling…",
+  connecting: "Connecting…",
+  reconnecting: "Reconnecting…",
+  ended: "Call ended",
+};
+
+export function describeCallPhase(
+  phase: CallPhase,
+  elapsedSeconds: number,
+): string {
+  return phase === "connected"
+    ? formatDuration(elapsedSeconds)
+    : PHASE_LABELS[phase];
+}
 
 function formatCallLength(durationSeconds: number): string {
   return durationSeconds < 60

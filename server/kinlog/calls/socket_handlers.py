@@ -100,6 +100,9 @@ class CallSocketHandler:
             service.record_device_seen(call, context.user.session_id, context.current_time)
             context.session.commit()
             self.call_id = call.id
+            if call.state == CallState.ACTIVE:
+                # The peer also needs new credentials before the offer of an ICE restart.
+                publish_to_peer(context, call, build_accept_frame(context, call))
         send_call_state(context, call)
 
 

@@ -100,6 +100,12 @@ def test_resume_issues_new_credentials(owner_socket, active_call_id, advance_con
     assert second_frame["iceConfiguration"] != first_frame["iceConfiguration"]
 
 
+def test_resume_sends_the_credentials_to_the_peer(owner_socket, coparent_socket, active_call_id):
+    [accept_frame] = send_call_frame(owner_socket, "resume", active_call_id)
+
+    assert coparent_socket.drain_frames() == [accept_frame]
+
+
 def test_server_outage_is_not_part_of_the_duration(
     runtime, owner_client, conversation_id, active_call_id, advance_connected_time
 ):

@@ -20,7 +20,6 @@ export type CameraConstraints = {
 
 type CallTrack = {
   enabled: boolean;
-  stop(): void;
   applyConstraints(constraints: CameraConstraints): Promise<void>;
 };
 
