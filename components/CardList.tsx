@@ -1,5 +1,9 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from "@shopify/flash-list";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
@@ -9,7 +13,9 @@ function CardSeparator(): ReactNode {
   return <View style={styles.separator} />;
 }
 
-export function CardList<Item>(listProps: FlashListProps<Item>): ReactNode {
+export function CardList<Item>(
+  listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactNode {
   const contentPadding = useContentPadding();
   return (
     <FlashList

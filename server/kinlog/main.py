@@ -3,7 +3,6 @@ from fastapi.routing import APIRoute
 
 from kinlog.account.router import router as account_router
 from kinlog.auth.router import router as auth_router
-from kinlog.calls.router import router as calls_router
 from kinlog.conversations.router import router as conversations_router
 from kinlog.core.logging import configure_logging
 from kinlog.core.schemas import ErrorResponse
@@ -25,7 +24,6 @@ from kinlog.voice.router import router as voice_router
 ROUTERS = [
     account_router,
     auth_router,
-    calls_router,
     conversations_router,
     downloads_router,
     exports_router,
