@@ -11,7 +11,7 @@ const PRESET_DURATIONS = {
   "Last 12 months": { months: 12 },
 } satisfies Record<string, Duration>;
 
-type DateRangePreset = keyof typeof PRESET_DURATIONS;
+export type DateRangePreset = keyof typeof PRESET_DURATIONS;
 
 export const DATE_RANGE_PRESETS = Object.keys(
   PRESET_DURATIONS,
@@ -50,4 +50,8 @@ export function describeDateRange(
   const from = formatDate(dateRange.from, "date");
   const to = formatDate(dateRange.to, "date");
   return from === to ? from : `${from} – ${to}`;
+}
+
+export function isDateRangeValid({ from, to }: DateRange): boolean {
+  return from <= to;
 }

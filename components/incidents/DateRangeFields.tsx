@@ -1,3 +1,4 @@
+import { parseISO } from "date-fns";
 import type { ReactNode } from "react";
 
 import { ChipSelect } from "@/components/ChipSelect";
@@ -5,41 +6,54 @@ import { Columns } from "@/components/Columns";
 import { DateTimeField } from "@/components/DateTimeField";
 import {
   DATE_RANGE_PRESETS,
+  type DateRangePreset,
   findDateRangePreset,
   getPresetDateRange,
+  isDateRangeValid,
 } from "@/domain/dateRanges";
 import { type DateRange, toCalendarDate } from "@/domain/dates";
-import { parseISO } from "date-fns";
 
-const PRESET_OPTIONS = DATE_RANGE_PRESETS.map((id) => ({ id, name: id }));
+const ALL_DATES = "All dates";
 
 type DateRangeFieldsProps = {
   value: DateRange | undefined;
-  /** `from` is never after `to`: a date that passes the other bound moves it. */
+  /** Can receive a reversed range; see `isDateRangeValid`. */
   onChange: (value: DateRange) => void;
+  /** Adds an "All dates" option. */
+  onClear?: () => void;
 };
 
 export function DateRangeFields({
   value,
   onChange,
+  onClear,
 }: DateRangeFieldsProps): ReactNode {
+  const optionNames: (DateRangePreset | typeof ALL_DATES)[] = onClear
+    ? [ALL_DATES, ...DATE_RANGE_PRESETS]
+    : DATE_RANGE_PRESETS;
+
   function handleFromChange(date: Date): void {
-    const from = toCalendarDate(date);
-    const to = value?.to ?? toCalendarDate(new Date());
-    onChange({ from, to: to < from ? from : to });
+    onChange({
+      from: toCalendarDate(date),
+      to: value?.to ?? toCalendarDate(new Date()),
+    });
   }
 
   function handleToChange(date: Date): void {
     const to = toCalendarDate(date);
-    onChange({ from: value && value.from < to ? value.from : to, to });
+    onChange({ from: value?.from ?? to, to });
   }
 
   return (
     <>
       <ChipSelect
-        options={PRESET_OPTIONS}
-        value={value && findDateRangePreset(value, new Date())}
-        onChange={(preset) => onChange(getPresetDateRange(preset, new Date()))}
+        options={optionNames.map((name) => ({ id: name, name }))}
+        value={value ? findDateRangePreset(value, new Date()) : ALL_DATES}
+        onChange={(name) =>
+          name === ALL_DATES
+            ? onClear?.()
+            : onChange(getPresetDateRange(name, new Date()))
+        }
       />
       <Columns>
         <DateTimeField
@@ -52,6 +66,11 @@ export function DateRangeFields({
           label="To"
           mode="date"
           value={value ? parseISO(value.to) : null}
+          errorMessage={
+            value && !isDateRangeValid(value)
+              ? "The end date can't be before the start date."
+              : undefined
+          }
           onChange={handleToChange}
         />
       </Columns>

@@ -13,3 +13,17 @@ export type IncidentFilter = {
   hasEvidence?: boolean;
   searchText?: string;
 };
+
+export function hasFilterCriteria({
+  searchText = "",
+  excludesMonthPrecision = false,
+  ...criteria
+}: IncidentFilter): boolean {
+  return (
+    searchText.trim() !== "" ||
+    excludesMonthPrecision ||
+    Object.values(criteria).some((value) =>
+      Array.isArray(value) ? value.length > 0 : value !== undefined,
+    )
+  );
+}

@@ -17,8 +17,11 @@ export type IncidentPrefill = {
 
 export type IncidentParamList = {
   IncidentEditor:
-    { incidentId?: string; prefill?: IncidentPrefill } | undefined;
+    | { incidentId?: string; prefill?: IncidentPrefill; isRestored?: boolean }
+    | undefined;
   IncidentDetail: { incidentId: string };
   FileViewer: { files: FileReference[]; initialIndex: number };
+  IncidentRevision: { incidentId: string; revisionId: string };
   RecentlyDeleted: undefined;
+  VideoCapture: undefined;
 };

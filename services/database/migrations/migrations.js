@@ -5,6 +5,7 @@ import m0000 from './0000_create_workspace.sql';
 import m0001 from './0001_add_precision_and_cited_documents.sql';
 import m0002 from './0002_create_conversations.sql';
 import m0003 from './0003_add_replay_times.sql';
+import m0004 from './0004_add_incident_drafts.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_add_replay_times.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   

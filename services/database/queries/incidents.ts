@@ -34,6 +34,8 @@ import type { Incident } from "@/types/records";
 
 // UTC offsets span 26 hours.
 const TIME_ZONE_MARGIN_DAYS = 2;
+// SQLite limits the depth of an expression, and a user can paste a whole note.
+const MAX_SEARCH_TERM_COUNT = 20;
 
 /** The last incident of the previous page. */
 export type IncidentCursor = Pick<Incident, "occurredAt" | "id">;
@@ -125,7 +127,7 @@ function buildSearchCondition(
   searchText = "",
 ): SQL | undefined {
   const searchTerms = normalizeSearchText(searchText)
-    .split(" ")
+    .split(" ", MAX_SEARCH_TERM_COUNT)
     .filter(Boolean);
   return and(
     ...searchTerms.map((term) =>

@@ -1,0 +1,82 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, useColorScheme, View } from "react-native";
+
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { SEVERITY_STYLES } from "@/constants/severity";
+import { FIXED_COLORS, RADII, SPACING } from "@/constants/theme";
+import { useColors } from "@/hooks/ui/useColors";
+
+type SeverityTileProps = {
+  severity: number;
+  /** The large number above the severity's label. */
+  value: number;
+  role: "radio" | "button";
+  isSelected?: boolean;
+  accessibilityLabel: string;
+  onPress: () => void;
+};
+
+export function SeverityTile({
+  severity,
+  value,
+  role,
+  isSelected,
+  accessibilityLabel,
+  onPress,
+}: SeverityTileProps): ReactNode {
+  const colors = useColors();
+  // The severity colors lack contrast as text on a dark surface.
+  const isDark = useColorScheme() === "dark";
+  const { label, color } = SEVERITY_STYLES[severity];
+  const tileColors = isSelected
+    ? { backgroundColor: color, borderColor: color }
+    : { backgroundColor: colors.surface, borderColor: colors.outline };
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      style={[styles.tile, tileColors]}
+      onPress={() => onPress()}
+    >
+      <Text
+        variant="title"
+        style={[!isDark && { color }, isSelected && styles.selectedText]}
+      >
+        {value.toLocaleString()}
+      </Text>
+      <Text
+        variant="captionStrong"
+        color="textSecondary"
+        style={isSelected && styles.selectedText}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function SeverityTileRow({
+  role,
+  children,
+}: PropsWithChildren<{ role?: "radiogroup" }>): ReactNode {
+  return (
+    <View role={role} style={styles.row}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: "center",
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADII.badge,
+  },
+  selectedText: { color: FIXED_COLORS.white },
+});

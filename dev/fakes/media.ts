@@ -1,5 +1,0 @@
-import type { MediaAdapter } from "@/services/device/media/types";
-
-export function createFakeMediaAdapter(): MediaAdapter {
-  return {}; // SCAFFOLD
-}

@@ -1,0 +1,77 @@
+import { asc, eq, inArray, sql } from "drizzle-orm";
+
+import type {
+  IncidentReferences,
+  NamedRecord,
+} from "@/domain/incidents/references";
+import type { Database } from "@/services/database/database";
+import { attachments } from "@/services/database/schema/attachments";
+import {
+  children,
+  contacts,
+  documents,
+} from "@/services/database/schema/family";
+import { categories } from "@/services/database/schema/incidents";
+import type { Attachment, FamilyDocument } from "@/types/records";
+
+export type CitedDocument = {
+  document: FamilyDocument;
+  attachment: Attachment | null;
+};
+
+function toNamedRecord({
+  id,
+  name,
+  deletedAt,
+  archived,
+}: {
+  id: string;
+  name: string;
+  deletedAt: string | null;
+  archived?: boolean;
+}): NamedRecord {
+  return { id, name, isActive: !deletedAt && !archived };
+}
+
+/** Includes deleted and archived records, since past incidents keep their names. */
+export function getIncidentReferences(database: Database): IncidentReferences {
+  return {
+    categories: database
+      .select()
+      .from(categories)
+      .orderBy(asc(categories.createdAt))
+      .all()
+      .map(toNamedRecord),
+    contacts: database
+      .select()
+      .from(contacts)
+      .orderBy(sql`${contacts.name} collate nocase`)
+      .all()
+      .map(toNamedRecord),
+    children: database
+      .select()
+      .from(children)
+      .orderBy(asc(children.createdAt))
+      .all()
+      .map(toNamedRecord),
+    documents: database
+      .select()
+      .from(documents)
+      .orderBy(sql`${documents.title} collate nocase`)
+      .all()
+      .map((document) => toNamedRecord({ ...document, name: document.title })),
+  };
+}
+
+export function listCitedDocuments(
+  database: Database,
+  documentIds: string[],
+): CitedDocument[] {
+  return database
+    .select({ document: documents, attachment: attachments })
+    .from(documents)
+    .leftJoin(attachments, eq(attachments.id, documents.attachmentId))
+    .where(inArray(documents.id, documentIds))
+    .orderBy(asc(documents.title))
+    .all();
+}

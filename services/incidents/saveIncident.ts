@@ -1,0 +1,116 @@
+import { and, eq, isNull } from "drizzle-orm";
+
+import {
+  getEditedFields,
+  type IncidentDraft,
+  type IncidentFormValues,
+  toIncidentFields,
+} from "@/domain/incidents/incidentForm";
+import { listAttachments } from "@/services/database/queries/attachments";
+import { deleteDraft } from "@/services/database/queries/drafts";
+import { findIncident } from "@/services/database/queries/incidents";
+import {
+  buildCurrentVersion,
+  insertRevision,
+} from "@/services/database/queries/revisions";
+import { calendarEvents } from "@/services/database/schema/calendar";
+import {
+  createAttachment,
+  createRecord,
+  deleteRecord,
+  updateRecord,
+  type WriteContext,
+} from "@/services/sync/localWrites";
+import type { Incident } from "@/types/records";
+
+/** Writes one mutation and one revision with the same ID, or nothing when the form is unchanged. */
+function editIncident(
+  context: WriteContext,
+  incident: Incident,
+  initialValues: IncidentFormValues,
+  values: IncidentFormValues,
+): void {
+  const { transaction, currentTime } = context;
+  const editedFields = getEditedFields(initialValues, values);
+  const hasFile = (
+    { storedFiles }: IncidentFormValues,
+    fileId: string,
+  ): boolean => storedFiles.some(({ id }) => id === fileId);
+  // An attachment that another device added while the form was open is in neither list.
+  const removedAttachments = listAttachments(transaction, incident.id).filter(
+    ({ id }) => hasFile(initialValues, id) && !hasFile(values, id),
+  );
+  const changeCount =
+    Object.keys(editedFields).length +
+    removedAttachments.length +
+    values.addedFiles.length;
+  if (changeCount === 0) return;
+
+  const snapshot = buildCurrentVersion(transaction, incident);
+  // This mutation precedes the attachment mutations, so the server's snapshot lists the same files.
+  const mutationId = updateRecord(
+    context,
+    "incident",
+    incident.id,
+    editedFields,
+  );
+  insertRevision(transaction, {
+    id: mutationId,
+    incidentId: incident.id,
+    snapshot,
+    editedAt: currentTime.toISOString(),
+  });
+  for (const { id } of removedAttachments)
+    deleteRecord(context, "attachment", id);
+}
+
+function writeIncident(
+  context: WriteContext,
+  { incidentId, initialValues, values }: IncidentDraft,
+): string {
+  if (!initialValues)
+    return createRecord(
+      context,
+      "incident",
+      toIncidentFields(values),
+      incidentId,
+    );
+  const incident = findIncident(context.transaction, incidentId);
+  // The incident was purged while the draft existed, and a purged ID cannot be used again.
+  if (!incident)
+    return createRecord(context, "incident", toIncidentFields(values));
+  editIncident(context, incident, initialValues, values);
+  return incidentId;
+}
+
+function linkCalendarEvent(
+  context: WriteContext,
+  eventId: string,
+  incidentId: string,
+): void {
+  const event = context.transaction
+    .select({ id: calendarEvents.id })
+    .from(calendarEvents)
+    .where(
+      and(eq(calendarEvents.id, eventId), isNull(calendarEvents.deletedAt)),
+    )
+    .get();
+  if (event) updateRecord(context, "calendar_event", eventId, { incidentId });
+}
+
+/** Saves a validated draft, deletes its stored copy and returns the incident's ID. */
+export function saveIncident(
+  context: WriteContext,
+  draft: IncidentDraft,
+): string {
+  const incidentId = writeIncident(context, draft);
+  for (const file of draft.values.addedFiles)
+    createAttachment(context, file, {
+      ownerType: "incident",
+      ownerId: incidentId,
+    });
+  if (draft.calendarEventId)
+    linkCalendarEvent(context, draft.calendarEventId, incidentId);
+  deleteDraft(context.transaction, draft.incidentId);
+  return incidentId;
+}
