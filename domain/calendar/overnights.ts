@@ -1,6 +1,7 @@
 import { eachDayOfInterval, parseISO } from "date-fns";
 
 import { type DateRange, toCalendarDate } from "@/domain/dates";
+import { groupBy } from "@/domain/groupBy";
 import type { Parent } from "@/types/api";
 import type { CalendarEvent } from "@/types/records";
 
@@ -53,12 +54,10 @@ export function listOvernightPlans(
   handovers: Handover[],
   dateRange: DateRange,
 ): OvernightPlan[] {
-  const handoversByChildren: Record<string, Handover[]> = {};
-  for (const handover of handovers) {
-    const childrenKey = [...handover.childIds].sort().join();
-    (handoversByChildren[childrenKey] ??= []).push(handover);
-  }
-  return Object.values(handoversByChildren)
+  const handoversByChildren = groupBy(handovers, ({ childIds }) =>
+    [...childIds].sort().join(),
+  );
+  return [...handoversByChildren.values()]
     .map((childHandovers) => ({
       childIds: childHandovers[0].childIds,
       parentsByDate: assignNights(childHandovers, dateRange),

@@ -12,6 +12,7 @@ import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { type MonthView, readMonthView } from "@/services/calendar/monthView";
 import { listAllEvents } from "@/services/database/queries/calendar";
 import { listChildren } from "@/services/database/queries/family";
+import { shareStoredFile } from "@/services/files/shareFile";
 import { showErrorToast } from "@/services/toasts";
 
 import { useEventActions } from "./useEventActions";
@@ -39,7 +40,8 @@ export type CalendarState = {
 export function useCalendar(): CalendarState {
   const navigation = useAppNavigation();
   const { system } = useAdapters();
-  const { database, files } = useWorkspace();
+  const workspace = useWorkspace();
+  const { database, files } = workspace;
   const { handleEventPress } = useEventActions();
   const currentTime = useCurrentTime();
   const [viewMode, setViewMode] = useState<ViewMode>("month");
@@ -55,10 +57,8 @@ export function useCalendar(): CalendarState {
     async mutationFn() {
       const path = `cache/calendar/${EXPORT_FILE_NAME}`;
       await files.writeText(path, buildICalendar(listAllEvents(database)));
-      const uri = await files.findUri(path);
-      if (!uri) throw new Error(`path=${path} not found after writing it`);
-      await system.shareFile({
-        uri,
+      await shareStoredFile(workspace, system, {
+        path,
         fileName: EXPORT_FILE_NAME,
         mime: "text/calendar",
       });
