@@ -1,3 +1,4 @@
+from urllib.parse import quote
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -12,8 +13,10 @@ router = APIRouter(tags=["files"])
 @router.get("/files/{id}", response_class=FileResponse)
 def download_file(id: UUID, user: CurrentUser, session: DatabaseSession, runtime: RuntimeDependency) -> FileResponse:
     stored_file = service.get_readable_file(session, user, id)
+    # FileResponse's own `filename` parameter leaves "/" unescaped.
+    encoded_name = quote(stored_file.file_name or str(id), safe="")
     return FileResponse(
         runtime.storage.get_path(stored_file.storage_key),
         media_type=stored_file.mime,
-        filename=stored_file.file_name or str(id),
+        headers={"Content-Disposition": f"attachment; filename*=utf-8''{encoded_name}"},
     )

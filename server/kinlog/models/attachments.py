@@ -24,6 +24,10 @@ class AttachmentKind(StrEnum):
     OTHER = auto()
 
 
+def build_attachment_storage_key(workspace_id: UUID, attachment_id: UUID) -> str:
+    return f"workspaces/{workspace_id}/attachments/{attachment_id}"
+
+
 class Attachment(EditableRow):
     __tablename__ = "attachment"
     __table_args__ = (create_sync_index(), Index(None, "workspace_id", "owner_id"))
@@ -39,7 +43,7 @@ class Attachment(EditableRow):
 
     @property
     def storage_key(self) -> str:
-        return f"workspaces/{self.workspace_id}/attachments/{self.id}"
+        return build_attachment_storage_key(self.workspace_id, self.id)
 
     @declared_attr
     @classmethod

@@ -63,6 +63,11 @@ def create_incident(client, **fields):
     return create_record(client, "incident", **build_incident_fields(client, **fields))
 
 
+def create_event(client, **fields):
+    default_fields = {"title": "Handover", "startsAt": "2026-03-06T22:00:00Z", "endsAt": "2026-03-06T22:30:00Z"}
+    return create_record(client, "calendar_event", **default_fields | fields)
+
+
 def upload_file(client, attachment_id, content):
     headers = {"X-Content-SHA256": hashlib.sha256(content).hexdigest()}
     return client.put(f"/files/{attachment_id}", content=content, headers=headers)
@@ -85,3 +90,7 @@ def create_document(client, title="Court order", content=b"%PDF-1.7", **attachme
     _, document_record = apply_mutations(client, [attachment, document])
     upload_file(client, attachment["entityId"], content).raise_for_status()
     return document_record
+
+
+def list_stored_files(settings):
+    return [path for path in settings.storage_directory.rglob("*") if path.is_file()]
