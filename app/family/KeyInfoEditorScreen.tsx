@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { Controller } from "react-hook-form";
 
 import { Button } from "@/components/Button";
-import { ChipSelect } from "@/components/ChipSelect";
+import { ChildSelectSection } from "@/components/family/ChildSelectSection";
 import { FormScreen } from "@/components/FormScreen";
 import { Section } from "@/components/Section";
 import { FormTextField } from "@/components/TextField";
@@ -13,54 +12,42 @@ export function KeyInfoEditorScreen({
   route,
 }: ScreenProps<"KeyInfoEditor">): ReactNode {
   const { keyInfo } = route.params;
-  const {
-    form,
-    childOptions,
-    isSaving,
-    handleSave,
-    handleClose,
-    handleDelete,
-  } = useKeyInfoEditor(keyInfo);
+  const editor = useKeyInfoEditor(route.params);
+  const { control, setFocus } = editor.form;
   return (
     <FormScreen
       title={keyInfo ? "Edit key info" : "New key info"}
-      isSaving={isSaving}
-      onSave={handleSave}
-      onClose={handleClose}
+      isSaving={editor.isSaving}
+      onSave={editor.handleSave}
+      onClose={editor.handleClose}
     >
       <Section>
         <FormTextField
-          control={form.control}
+          control={control}
           name="label"
           label="Label"
           placeholder="Allergies"
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus("value")}
         />
         <FormTextField
-          control={form.control}
+          control={control}
           name="value"
           label="Details"
           multiline
         />
       </Section>
-      <Section title="Who it's about">
-        <Controller
-          control={form.control}
-          name="childId"
-          render={({ field }) => (
-            <ChipSelect
-              options={[{ id: null, name: "Whole family" }, ...childOptions]}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </Section>
+      <ChildSelectSection
+        control={control}
+        name="childId"
+        options={editor.childOptions}
+      />
       {keyInfo && (
         <Button
           variant="outlined"
           isDestructive
           label="Delete key info"
-          onPress={() => handleDelete(keyInfo.id)}
+          onPress={() => editor.handleDelete(keyInfo.id)}
         />
       )}
     </FormScreen>

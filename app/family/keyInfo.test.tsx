@@ -1,17 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { listKeyInfo } from "@/services/database/queries/family";
-import {
-  enterText,
-  pressButton,
-  pressControl,
-  renderSignedInApp,
-} from "@/test-utils/renderApp";
+import { createRecord, deleteRecord } from "@/services/sync/localWrites";
+import { openFamilyList } from "@/test-utils/familyScreens";
+import { enterText, pressButton } from "@/test-utils/renderApp";
 
 async function openKeyInfoEditor() {
-  const app = await renderSignedInApp();
-  await pressControl("tab", "Family");
-  await pressButton(/Key info/);
+  const app = await openFamilyList("Key info");
   await pressButton("Add key info");
   return app;
 }
@@ -43,4 +38,47 @@ test("closing an edited form asks for confirmation", async () => {
   await pressButton("Close");
 
   expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+test("key info added from a child's screen belongs to that child", async () => {
+  const { database } = await openFamilyList("Children", (context) =>
+    createRecord(context, "child", { name: "Olivia" }),
+  );
+  await pressButton(/Olivia/);
+
+  await pressButton("Add key info");
+  await enterText("Label", "Shoe size");
+  await enterText("Details", "EU 33");
+  await pressButton("Save");
+
+  await screen.findByText("EU 33");
+  expect(listKeyInfo(database)).toMatchObject([{ childName: "Olivia" }]);
+});
+
+test("the editor keeps a link to a deleted child", async () => {
+  await openFamilyList("Key info", (context) => {
+    const childId = createRecord(context, "child", { name: "Olivia" });
+    createRecord(context, "key_info", {
+      label: "Allergies",
+      value: "Peanuts",
+      childId,
+    });
+    deleteRecord(context, "child", childId);
+  });
+
+  await pressButton("Peanuts");
+
+  expect(await screen.findByRole("radio", { name: "Olivia" })).toBeChecked();
+});
+
+test("deleted key info leaves the list", async () => {
+  await openFamilyList("Key info", (context) =>
+    createRecord(context, "key_info", { label: "Allergies", value: "Peanuts" }),
+  );
+  await pressButton("Peanuts");
+
+  await pressButton("Delete key info");
+  await pressButton("Delete");
+
+  expect(await screen.findByText("No key info yet")).toBeOnTheScreen();
 });

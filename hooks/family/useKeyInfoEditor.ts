@@ -1,47 +1,37 @@
 import { useConfirmation } from "@/context/ConfirmationContext";
-import { getChangedFields } from "@/domain/changedFields";
 import {
   keyInfoSchema,
   type KeyInfoValues,
 } from "@/domain/family/keyInfoSchema";
-import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { type RecordForm, useRecordForm } from "@/hooks/forms/useRecordForm";
-import { listChildren } from "@/services/database/queries/family";
-import {
-  createRecord,
-  deleteRecord,
-  updateRecord,
-} from "@/services/sync/localWrites";
-import type { Child, KeyInfo } from "@/types/records";
+import { saveFormFields } from "@/services/family/writes";
+import { deleteRecord } from "@/services/sync/localWrites";
+import type { FamilyParamList } from "@/types/navigation/family";
+import type { Child } from "@/types/records";
+
+import { useChildOptions } from "./useChildOptions";
 
 type KeyInfoEditorState = RecordForm<KeyInfoValues> & {
   childOptions: Child[];
   handleDelete: (keyInfoId: string) => void;
 };
 
-/** `keyInfo` is the record as it was when the form opened, or undefined for a new one. */
-export function useKeyInfoEditor(
-  keyInfo: KeyInfo | undefined,
-): KeyInfoEditorState {
+export function useKeyInfoEditor({
+  keyInfo,
+  childId,
+}: FamilyParamList["KeyInfoEditor"]): KeyInfoEditorState {
   const requestConfirmation = useConfirmation();
-  const { data: childOptions = [] } = useLocalQuery(["children"], listChildren);
+  const initialChildId = keyInfo?.childId ?? childId ?? null;
+  const childOptions = useChildOptions(initialChildId);
   const recordForm = useRecordForm({
     schema: keyInfoSchema,
     defaultValues: {
       label: keyInfo?.label ?? "",
       value: keyInfo?.value ?? "",
-      childId: keyInfo?.childId ?? null,
+      childId: initialChildId,
     },
-    saveRecord(context, fields) {
-      if (keyInfo)
-        updateRecord(
-          context,
-          "key_info",
-          keyInfo.id,
-          getChangedFields(keyInfo, fields),
-        );
-      else createRecord(context, "key_info", fields);
-    },
+    saveRecord: (context, fields) =>
+      saveFormFields(context, "key_info", keyInfo, fields),
   });
 
   async function handleDelete(keyInfoId: string): Promise<void> {

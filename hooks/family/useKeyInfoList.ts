@@ -1,23 +1,17 @@
-import type { UseQueryResult } from "@tanstack/react-query";
-
+import type { RecordListState } from "@/components/family/RecordListScreen";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
-import { listKeyInfo } from "@/services/database/queries/family";
-import type { KeyInfo } from "@/types/records";
+import {
+  type KeyInfoSummary,
+  listKeyInfo,
+} from "@/services/database/queries/family";
 
-type KeyInfoListState = {
-  query: UseQueryResult<KeyInfo[]>;
-  handleBack: () => void;
-  handleAdd: () => void;
-  handleEdit: (keyInfo: KeyInfo) => void;
-};
-
-export function useKeyInfoList(): KeyInfoListState {
+export function useKeyInfoList(): RecordListState<KeyInfoSummary> {
   const navigation = useAppNavigation();
   return {
     query: useLocalQuery(["keyInfo"], listKeyInfo),
     handleBack: navigation.goBack,
     handleAdd: () => navigation.navigate("KeyInfoEditor", {}),
-    handleEdit: (keyInfo) => navigation.navigate("KeyInfoEditor", { keyInfo }),
+    handleOpen: (keyInfo) => navigation.navigate("KeyInfoEditor", { keyInfo }),
   };
 }

@@ -1,1 +1,8 @@
-export type SettingsParamList = { Settings: undefined };
+import type { Category } from "@/types/records";
+
+export type SettingsParamList = {
+  Settings: undefined;
+  ProfileEditor: undefined;
+  CategoryList: undefined;
+  CategoryEditor: { categories: Category[]; category?: Category };
+};

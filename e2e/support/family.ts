@@ -1,0 +1,24 @@
+import type { Page } from "@playwright/test";
+
+import { openTab, pressButton } from "./controls";
+
+export async function openFamilyList(page: Page, listName: string) {
+  await openTab(page, "Family");
+  // The name continues with the row's description, unlike that of Home's Calendar link.
+  await pressButton(page, new RegExp(`^${listName} .`));
+}
+
+/** Picks a PNG screenshot of the page, so that no image file is committed. */
+export async function pickImage(
+  page: Page,
+  buttonName: string,
+  fileName: string,
+) {
+  const buffer = await page.screenshot();
+  await pressButton(page, buttonName);
+  const fileChooser = page.waitForEvent("filechooser");
+  await pressButton(page, "Choose a file");
+  await (
+    await fileChooser
+  ).setFiles({ name: fileName, mimeType: "image/png", buffer });
+}
