@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { HomeEventSections } from "@/app/calendar/HomeEventSections";
+import { PendingRecordingNotice } from "@/app/voice/PendingRecordingNotice";
 import { IconBadge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -36,6 +37,7 @@ export function HomeScreen(): ReactNode {
       <QueryContent query={home.query}>
         {(summary) => (
           <ScrollContent>
+            <PendingRecordingNotice />
             {summary.recentIncidents.length > 0 ? (
               <MonthSummaryCard incidentCount={summary.monthIncidentCount}>
                 {syncIndicator}

@@ -1,1 +1,7 @@
-export const voiceScreens = null; // SCAFFOLD: see app/family/screens.tsx
+import { Stack } from "@/app/navigation/Stack";
+
+import { VoiceLogScreen } from "./VoiceLogScreen";
+
+export const voiceScreens = (
+  <Stack.Screen name="VoiceLog" component={VoiceLogScreen} />
+);

@@ -1,3 +1,92 @@
-import type { RecorderAdapter } from "./types";
+import {
+  AudioModule,
+  type AudioRecorder,
+  getRecordingPermissionsAsync,
+  type RecordingOptions,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+} from "expo-audio";
+import { File } from "expo-file-system";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { Platform } from "react-native";
 
-export const nativeRecorderAdapter: RecorderAdapter = {}; // SCAFFOLD
+import { logError } from "@/services/logger";
+
+import type { ActiveRecording, RecorderAdapter } from "./types";
+
+const KEEP_AWAKE_TAG = "recorder";
+const RECORDING_OPTIONS: RecordingOptions = {
+  ...RecordingPresets.HIGH_QUALITY,
+  numberOfChannels: 1,
+  bitRate: 64_000,
+  isMeteringEnabled: true,
+};
+
+async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
+  recorder.release();
+  await Promise.all([
+    deactivateKeepAwake(KEEP_AWAKE_TAG),
+    // iOS stays in its recording category, with quiet playback, until the mode is reset.
+    setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }),
+  ]).catch((error) => logError("releaseRecorder", error));
+}
+
+function createActiveRecording(
+  recorder: AudioRecorder,
+  uri: string,
+): ActiveRecording {
+  return {
+    getStatus() {
+      const { durationMillis, metering, isRecording } = recorder.getStatus();
+      return {
+        durationMs: durationMillis,
+        levelDecibels: metering ?? -Infinity,
+        isInterrupted: !isRecording,
+      };
+    },
+    async stopRecording() {
+      // The file can hold audio even if the recorder fails to stop.
+      await recorder.stop().catch((error) => logError("stopRecording", error));
+      await releaseRecorder(recorder);
+      return {
+        uri,
+        extension: "m4a",
+        deleteFile: () => new File(uri).delete(),
+      };
+    },
+  };
+}
+
+export const nativeRecorderAdapter: RecorderAdapter = {
+  requestPermission: async () =>
+    (await requestRecordingPermissionsAsync()).granted,
+  hasPermission: async () => (await getRecordingPermissionsAsync()).granted,
+  async startRecording() {
+    // Unlike useAudioRecorder, the constructor reads the platform's options from the top level.
+    const platformOptions =
+      Platform.OS === "ios" ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
+    const recorder = new AudioModule.AudioRecorder({
+      ...RECORDING_OPTIONS,
+      ...platformOptions,
+    });
+    try {
+      await setAudioModeAsync({
+        allowsRecording: true,
+        playsInSilentMode: true,
+        interruptionMode: "doNotMix",
+      });
+      // An automatic screen lock would background the app, which ends the recording.
+      await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+      await recorder.prepareToRecordAsync();
+      // iOS assigns a new URI after a media services reset, so it is read now.
+      const { uri } = recorder;
+      if (!uri) throw new Error("prepared recorder has no uri");
+      recorder.record();
+      return createActiveRecording(recorder, uri);
+    } catch (error) {
+      await releaseRecorder(recorder);
+      throw error;
+    }
+  },
+};

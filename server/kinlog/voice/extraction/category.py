@@ -4,13 +4,14 @@ import re
 
 from kinlog.models.family import ContactRelation
 from kinlog.voice.extraction.classifier import load_classifier, stem_word
+from kinlog.voice.extraction.incident_time import has_due_and_arrival_times
 from kinlog.voice.extraction.records import NamedRecord
 from kinlog.voice.extraction.topics import CUE_WEIGHTS, IncidentKind, load_topics, normalize_note, score_topic
-from kinlog.voice.extraction.transcript import Transcript, parse_transcript, split_words
+from kinlog.voice.extraction.transcript import parse_transcript, split_words
 from kinlog.voice.extraction.vocabulary import load_word_list
 
-CLASSIFIER_WEIGHT = 10.0
-SCHOOL_CONTACT_WEIGHT = 2.0
+CLASSIFIER_WEIGHT = 6.0
+KINDS_BY_RELATION = {ContactRelation.SCHOOL: IncidentKind.SCHOOL, ContactRelation.LAWYER: IncidentKind.OTHER}
 # Below either threshold the category stays blank.
 MIN_SCORE = 1.5
 MIN_MARGIN = 0.3
@@ -22,23 +23,23 @@ def score_kinds(note: str) -> dict[IncidentKind, float]:
     scores = {kind: CLASSIFIER_WEIGHT * score for kind, score in load_classifier().score_note(note).items()}
     for topic in load_topics():
         scores[topic.kind] += score_topic(topic, note)
+    if has_due_and_arrival_times(note):
+        scores[IncidentKind.LATE_HANDOVER] += CUE_WEIGHTS["strong"]
     return scores
 
 
-def classify_note(transcript: Transcript, contacts: list[NamedRecord]) -> IncidentKind | None:
-    """`contacts` are those that the note mentions."""
-    scores = score_kinds(normalize_note(transcript))
-    if any(contact.relation == ContactRelation.SCHOOL for contact in contacts):
-        scores[IncidentKind.SCHOOL] += SCHOOL_CONTACT_WEIGHT
+def classify_note(note: str, contacts: list[NamedRecord]) -> IncidentKind | None:
+    """`note` is normalized, and `contacts` are those that it mentions."""
+    scores = score_kinds(note)
+    for relation, kind in KINDS_BY_RELATION.items():
+        if any(contact.relation == relation for contact in contacts):
+            scores[kind] += CUE_WEIGHTS["medium"]
     best_kind, second_kind, *_ = sorted(scores, key=lambda kind: -scores[kind])
     is_confident = scores[best_kind] >= MIN_SCORE and scores[best_kind] - scores[second_kind] >= MIN_MARGIN
     return best_kind if is_confident else None
 
 
-def extract_category(
-    transcript: Transcript, kind: IncidentKind | None, categories: list[NamedRecord]
-) -> NamedRecord | None:
-    note = normalize_note(transcript)
+def extract_category(note: str, kind: IncidentKind | None, categories: list[NamedRecord]) -> NamedRecord | None:
     custom_categories = [category for category in categories if get_default_kind(category) is None]
     return (
         find_requested_category(note, categories)

@@ -10,12 +10,19 @@ from itertools import pairwise
 import numpy as np
 from numpy.typing import NDArray
 
+from kinlog.voice.extraction.time_expressions import DAY
 from kinlog.voice.extraction.topics import IncidentKind, normalize_note
 from kinlog.voice.extraction.transcript import parse_transcript, split_words
 from kinlog.voice.extraction.vocabulary import load_training_notes
 
 REGULARIZATION = 0.5
 STEM_LENGTH = 6
+# Every kind of note can state a date, a time and a severity, so their words carry no information.
+IGNORED_PHRASE_PATTERN = re.compile(
+    r"\b(?:(?:at|on|about|around|this|last|in the|a) )*"
+    rf"(?:(?:quarter|half|\d+) (?:past|to) \d+|half \d+|\d out of 5|\d+|{DAY}|am|pm|oclock|severity|the|an?|and)\b"
+)
+PRONOUN_STEMS = {"she": "he", "she's": "he", "he's": "he", "her": "him", "his": "him", "them": "him", "their": "him"}
 
 
 class NoteClassifier:
@@ -47,13 +54,13 @@ class NoteClassifier:
 
 
 def stem_word(word: str) -> str:
-    if word.isdigit():
-        return "0"
+    if word in PRONOUN_STEMS:
+        return PRONOUN_STEMS[word]
     return word if "_" in word else re.sub(r"(?<=\w{3})(?:'s|ing|ed|es|s|e)$", "", word)[:STEM_LENGTH]
 
 
 def extract_features(note: str) -> set[str]:
-    stems = [stem_word(word) for word in split_words(note)]
+    stems = [stem_word(word) for word in split_words(IGNORED_PHRASE_PATTERN.sub("", note))]
     return {*stems, *(" ".join(pair) for pair in pairwise(stems))}
 
 

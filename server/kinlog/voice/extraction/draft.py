@@ -4,10 +4,11 @@ from kinlog.voice.extraction.category import classify_note, extract_category
 from kinlog.voice.extraction.incident_date import extract_date
 from kinlog.voice.extraction.incident_time import extract_relative_instant, extract_time
 from kinlog.voice.extraction.location import extract_location
-from kinlog.voice.extraction.people import extract_children, extract_contacts, find_named_records
+from kinlog.voice.extraction.names import find_name_mentions, replace_names_with_pronouns
+from kinlog.voice.extraction.people import extract_children, extract_contacts, select_named_records
 from kinlog.voice.extraction.records import WorkspaceRecords
 from kinlog.voice.extraction.severity import extract_severity
-from kinlog.voice.extraction.topics import IncidentKind
+from kinlog.voice.extraction.topics import IncidentKind, normalize_note
 from kinlog.voice.extraction.transcript import Transcript, parse_transcript
 from kinlog.voice.schemas import DraftFields
 
@@ -15,10 +16,12 @@ from kinlog.voice.schemas import DraftFields
 def extract_fields(text: str, recorded_at: datetime, records: WorkspaceRecords) -> DraftFields:
     """`recorded_at` is in the speaker's time zone."""
     transcript = parse_transcript(text)
-    named_records = find_named_records(transcript, records)
+    name_mentions = find_name_mentions(transcript, records.contacts + records.children)
+    named_records = select_named_records(name_mentions)
     contacts = extract_contacts(transcript, records, named_records)
-    kind = classify_note(transcript, contacts)
-    category = extract_category(transcript, kind, records.categories)
+    note = normalize_note(replace_names_with_pronouns(transcript, name_mentions))
+    kind = classify_note(note, contacts)
+    category = extract_category(note, kind, records.categories)
     incident_date, incident_time = extract_date_and_time(transcript, recorded_at, kind)
     return DraftFields(
         category_id=category.id if category else None,
@@ -26,7 +29,7 @@ def extract_fields(text: str, recorded_at: datetime, records: WorkspaceRecords) 
         time=incident_time,
         contact_ids=[contact.id for contact in contacts],
         child_ids=[child.id for child in extract_children(transcript, records, named_records)],
-        location=extract_location(transcript, records),
+        location=extract_location(transcript, name_mentions),
         severity=extract_severity(transcript),
     )
 

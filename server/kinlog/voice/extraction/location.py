@@ -6,8 +6,7 @@ from functools import cache
 
 from kinlog.voice.extraction.date_expressions import MONTH, WEEKDAY
 from kinlog.voice.extraction.mentions import CLAUSE_WORDS, FUTURE_CONTEXT, Mention, apply_corrections, remove_overlaps
-from kinlog.voice.extraction.names import find_name_mentions
-from kinlog.voice.extraction.records import WorkspaceRecords
+from kinlog.voice.extraction.names import NameMention
 from kinlog.voice.extraction.transcript import Transcript
 from kinlog.voice.extraction.vocabulary import build_word_pattern, is_common_word
 
@@ -16,18 +15,22 @@ MAX_LOCATION_LENGTH = 100
 DETERMINER = r"(?:(?:the|an?|my|his|her|their|our) )"
 POSITION = r"\b(?:at|in|outside|outside of|inside|behind|near|down|round|front of) "
 PHRASE_START = rf"{POSITION}|\b(?:on|to|into|from|sorry|no|mean|actually|was),? "
-PROPER_NAME = r"[A-Z][\w&-]+(?: [A-Z][\w&-]+){0,3}"
+ROAD_NUMBER = r"(?:(?:route|highway|interstate|i) \d{1,3}|the [am]\d{1,4})\b"
+PROPER_NAME = r"(?:St\.? )?[A-Z][\w&-]+(?:'s)?(?: (?!\w+day\b)[A-Z][\w&-]+(?:'s)?){0,3}"
 RELATIVE = (
     r"ex|dad|daddy|father|mum|mummy|mom|mother|sister|brother|friend|mate|neighbou?r|(?:girl|boy)friend|gran\w*|nan\w*"
 )
 STREET = r"(?:street|road|avenue|lane|drive|boulevard|highway|parade|way)"
-SURFACE = rf"(?:street|road|avenue|lane|boulevard|highway|freeway|motorway|beach|playground|driveway|doorstep|porch|oval|field|\d)"
+SURFACE = rf"(?:{STREET}|beach|playground|doorstep|porch|oval|field|pitch|bypass|interstate|\d)"
 TRANSFER = r"\b(?:pick\w*|collect\w*|fetch\w*|get|getting)"
-MOTION = r"\b(?:took|taken|went|came|drove|rushed|got|brought|walked|turned up|showed up|been|dropped)"
+MOTION = r"\b(?:took|taken|went|came|drove|rushed|got|brought|walked|turned up|showed up|pulled|been|dropped)"
 # A plan, an excuse, or the place where someone or something else was.
 EXCLUDED_PREFIX = (
     rf"{FUTURE_CONTEXT}|\b(?:tomorrow|next time|usually|normally|if|instead of) {CLAUSE_WORDS}"
-    r"|\b(?:not|stuck|held up|lives?|works?|job|late|behind|well|(?:said|says|reckons|claims?|claimed|out|apparently)"
+    r"|\b(?:(?:left|forgot) (?:it|(?:his|her|the) (?!alone|kids|children|baby)\w+)|(?:got|was|been) left|kept \w+"
+    r"|going on|things|not|stuck|held up|lives?|works?|job|late|behind|well|a go|another go"
+    r"|(?:yell|shout|scream|talk|speak|look|laugh)\w*|swore|spoke|angry|mad"
+    r"|(?:said|says|reckons|claims?|claimed|out|apparently)"
     r" s?he(?: was|'s|'d been)(?: still)?) \w+ "
 )
 NON_PLACE_PATTERN = re.compile(
@@ -36,7 +39,8 @@ NON_PLACE_PATTERN = re.compile(
     r"|mum|mummy|mom|grandma|grandpa|god)\b"
 )
 # These name an activity more often than a place.
-ACTIVITY_PATTERN = re.compile(r"school|home|class|court|church|camp|town|(?:the|his|her|my) (?:house|door|bathroom)")
+ACTIVITY_PATTERN = re.compile(r"school|home|class|court|church|camp|town|the (?:house|door|bathroom)")
+IDIOM_PATTERN = re.compile(r"(?:(?:the|a) (?:\w+ )?)?place|an? emergency|the (?:road|ground)")
 
 
 @cache
@@ -48,11 +52,13 @@ def compile_place_pattern() -> re.Pattern[str]:
     )
 
 
-def extract_location(transcript: Transcript, records: WorkspaceRecords) -> str | None:
-    name_mentions = find_name_mentions(transcript, records.contacts + records.children)
+def extract_location(transcript: Transcript, name_mentions: list[NameMention]) -> str | None:
     name_ends = {mention.end for mention in name_mentions}
-    spans = [*find_place_spans(transcript), *find_residence_spans(transcript, name_ends)]
-    spans += [(start, end) for start, end in find_proper_name_spans(transcript) if end not in name_ends]
+    spans = [
+        *find_place_spans(transcript),
+        *find_residence_spans(transcript, name_ends),
+        *find_proper_name_spans(transcript, name_ends),
+    ]
     mentions = [build_mention(transcript, start, extend_with_area(transcript, end, name_ends)) for start, end in spans]
     phrases = [mention for mention in mentions if mention.is_preceded_by(PHRASE_START)]
     candidates = [
@@ -68,7 +74,8 @@ def build_mention(transcript: Transcript, start: int, end: int) -> Mention[str]:
 
 
 def find_place_spans(transcript: Transcript) -> Iterator[tuple[int, int]]:
-    return (match.span(1) for match in compile_place_pattern().finditer(transcript.folded_text))
+    yield from (match.span(1) for match in compile_place_pattern().finditer(transcript.folded_text))
+    yield from (match.span() for match in re.finditer(ROAD_NUMBER, transcript.folded_text))
 
 
 def find_residence_spans(transcript: Transcript, name_ends: set[int]) -> Iterator[tuple[int, int]]:
@@ -82,19 +89,27 @@ def find_residence_spans(transcript: Transcript, name_ends: set[int]) -> Iterato
             yield match.span(1)
 
 
-def find_proper_name_spans(transcript: Transcript) -> Iterator[tuple[int, int]]:
+def find_proper_name_spans(transcript: Transcript, name_ends: set[int]) -> Iterator[tuple[int, int]]:
     if not transcript.has_capitalization:
         return
-    pattern = rf"\b(?:[Aa]t|[Ii]n|[Oo]utside|to|on(?= (?:the )?[AIM]-?\d)) ((?:the )?{PROPER_NAME})(?![\w'])"
+    pattern = rf"\b(?:[Aa]t|[Ii]n|[Oo]utside|to) ((?:the )?{PROPER_NAME})(?![\w'])"
     for match in re.finditer(pattern, transcript.cased_text):
-        if not NON_PLACE_PATTERN.search(transcript.folded_text, *match.span(1)):
+        if is_place_name(match, name_ends):
             yield match.span(1)
+
+
+def is_place_name(match: re.Match[str], name_ends: set[int]) -> bool:
+    """Whether group 1 of `match` is neither a person nor another kind of proper noun."""
+    end = match.start(1) + len(match[1].removesuffix("'s"))
+    return end not in name_ends and not NON_PLACE_PATTERN.search(match[1].lower())
 
 
 def extend_with_area(transcript: Transcript, end: int, name_ends: set[int]) -> int:
     """Return the end index after a qualifier such as "on Mill Road" or "in Leeds"."""
-    street_pattern = rf" (?:on|in|off) (?:the )?(?:(?!{build_word_pattern('function_words')} )\w+ ){{1,2}}{STREET}\b"
-    if street_match := re.compile(street_pattern).match(transcript.folded_text, end):
+    street_name = rf"(?:the )?(?:(?!{build_word_pattern('function_words')} )\w+ ){{1,2}}{STREET}\b"
+    if street_match := re.compile(rf" (?:on|in|off) (?:{street_name}|{ROAD_NUMBER})").match(
+        transcript.folded_text, end
+    ):
         return street_match.end()
     if transcript.folded_text.startswith((" at ", " of "), end) and (
         venue_match := compile_place_pattern().match(transcript.folded_text, end + len(" at "))
@@ -106,17 +121,15 @@ def extend_with_area(transcript: Transcript, end: int, name_ends: set[int]) -> i
         area_match = re.compile(r" (?:in|on) ([a-z]{4,})(?![\w'])").match(transcript.folded_text, end)
         if area_match and is_common_word(area_match[1]):
             return end
-    if area_match is None or area_match.end() in name_ends or NON_PLACE_PATTERN.search(area_match[1].lower()):
-        return end
-    return area_match.end()
+    return area_match.end() if area_match and is_place_name(area_match, name_ends) else end
 
 
 def compute_score(mention: Mention[str]) -> int:
     """Return 0 for a place that is not the scene of the incident. A position outranks a destination."""
-    if mention.is_preceded_by(EXCLUDED_PREFIX):
+    if mention.is_preceded_by(EXCLUDED_PREFIX) or IDIOM_PATTERN.fullmatch(mention.spoken_text):
         return 0
     if ACTIVITY_PATTERN.fullmatch(mention.value.lower()):
-        return 1 if mention.is_preceded_by(r"\b(?:at|outside) ") and mention.value.lower() != "home" else 0
+        return 1 if mention.is_preceded_by(r"\b(?:at|outside|came (?:round )?to) ") else 0
     if mention.is_preceded_by(POSITION):
         return 3
     if mention.is_preceded_by(r"\bon "):

@@ -11,7 +11,8 @@ CONTEXT_LENGTH = 120
 # Up to eight words that stay within one clause.
 CLAUSE_WORDS = r"(?:(?!(?:and|but|so|because|when|then|which|i|he|she|we|they|it)\b)[\w':]+ ){0,8}"
 FUTURE_CONTEXT = (
-    r"(?:(?:'m|'s|'re|\bam|\bis|\bare) (?:going to|gonna|planning to|seeing|booked)|'ll|(?:i|he|she|we|they|it) will"
+    r"(?:(?:'m|'s|'re|\bam|\bis|\bare) (?:going to|gonna|planning to|seeing|booked)"
+    r"|(?<!says )(?<!said )\b(?:i|he|she|we|they|it)(?:'ll| will)"
     rf"|\bi (?:need|have|plan) to|(?:^|\. )going to) (?!(?:say|log|note|record|write)\b){CLAUSE_WORDS}"
 )
 CORRECTION_MARKER = (

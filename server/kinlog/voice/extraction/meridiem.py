@@ -5,6 +5,7 @@ from collections.abc import Sequence
 
 from kinlog.voice.extraction.mentions import Mention
 from kinlog.voice.extraction.time_expressions import MINUTES_PER_HALF_DAY, SpokenTime
+from kinlog.voice.extraction.topics import IncidentKind
 
 # The hours of the day that each pattern allows.
 HoursByCue = dict[str, Sequence[int]]
@@ -29,6 +30,7 @@ ACTIVITY_HOURS: HoursByCue = {
 }
 # Without any cue, an incident is assumed to fall in these hours. 8 o'clock stays undecided.
 DEFAULT_HOURS = range(9, 20)
+SCHOOL_HOURS = range(8, 20)
 DAYTIME_START_MINUTE = 6 * 60
 # In characters.
 MAX_ADJACENT_DISTANCE = 14
@@ -36,13 +38,13 @@ MAX_RELATED_MINUTES = 4 * 60
 
 
 def resolve_minute_of_day(
-    mention: Mention[SpokenTime], mentions: list[Mention[SpokenTime]], max_minute_of_day: int
+    mention: Mention[SpokenTime], related_minutes: list[int], max_minute_of_day: int, kind: IncidentKind | None
 ) -> int | None:
-    """Return None when the note does not decide between the two readings."""
+    """Return None when the note does not decide between the two readings. `related_minutes` are its other times."""
     if not mention.value.is_ambiguous:
         return mention.value.minute_of_day
     readings = [mention.value.minute_of_day, mention.value.minute_of_day + MINUTES_PER_HALF_DAY]
-    explicit_minutes = [other.value.minute_of_day for other in mentions if not other.value.is_ambiguous]
+    default_hours = SCHOOL_HOURS if kind == IncidentKind.SCHOOL else DEFAULT_HOURS
     # In order of reliability.
     filtered_readings = [
         filter_by_nearest_cue(readings, mention, DAY_PART_HOURS, MAX_ADJACENT_DISTANCE),
@@ -50,10 +52,10 @@ def resolve_minute_of_day(
         [
             reading
             for reading in readings
-            if any(abs(reading - minute) <= MAX_RELATED_MINUTES for minute in explicit_minutes)
+            if any(abs(reading - minute) <= MAX_RELATED_MINUTES for minute in related_minutes)
         ],
         *filter_by_distant_cues(readings, mention),
-        [reading for reading in readings if reading // 60 in DEFAULT_HOURS],
+        [reading for reading in readings if reading // 60 in default_hours],
     ]
     return next((remaining[0] for remaining in filtered_readings if len(remaining) == 1), None)
 

@@ -23,16 +23,18 @@ PHONETIC_REPLACEMENTS = [
     (r"c(?=[eiy])|z", "s"),
     (r"ck|ch(?=[lr])|c(?!h)|q", "k"),
     (r"x", "ks"),
-    (r"(?:eigh|ey|ie|ee|y)$|y|ee", "i"),
+    (r"(?:eigh|ey|ie|(?<=o)e)$|y|ee", "i"),
     (r"(?<=[^cst])h", ""),
     (r"(.)\1", r"\1"),
 ]
 NON_NAME_PREFIX = r"\b(?:a|an|the|my|his|their|our|your|this|i|he|she|we|they|it|you|no|last|next|in) "
 NON_NAME_SUFFIX = r" (?:be|have|not|i|you|we|it|the|a|this|that|holidays?|break|camp|\d+\w*|first|second|third)\b"
 
+# The value lists every record that the spoken name fits equally well.
+NameMention = Mention[list[NamedRecord]]
 
-def find_name_mentions(transcript: Transcript, records: list[NamedRecord]) -> list[Mention[list[NamedRecord]]]:
-    """A mention's value lists every record that the spoken name fits equally well."""
+
+def find_name_mentions(transcript: Transcript, records: list[NamedRecord]) -> list[NameMention]:
     records_by_alias: dict[str, list[NamedRecord]] = {}
     for record in records:
         for alias in build_aliases(record.name):
@@ -44,6 +46,15 @@ def find_name_mentions(transcript: Transcript, records: list[NamedRecord]) -> li
     ]
     mentions = [mention for mention in exact_mentions if is_used_as_name(mention, transcript)]
     return apply_corrections(remove_overlaps([*mentions, *find_misspelled_names(transcript, records)]))
+
+
+def replace_names_with_pronouns(transcript: Transcript, name_mentions: list[NameMention]) -> Transcript:
+    """Replace a contact with "he" and a child with "him", as in the training notes."""
+    text = transcript.folded_text
+    for mention in reversed(name_mentions):
+        pronoun = "him" if mention.value[0].relation is None else "he"
+        text = text[: mention.start] + pronoun + text[mention.end :]
+    return parse_transcript(text.replace("him's", "his"))
 
 
 def split_name(name: str) -> tuple[str | None, list[str]]:
@@ -67,7 +78,7 @@ def build_aliases(name: str) -> set[str]:
     return {alias for alias in aliases if len(alias) > 1}
 
 
-def is_used_as_name(mention: Mention[list[NamedRecord]], transcript: Transcript) -> bool:
+def is_used_as_name(mention: NameMention, transcript: Transcript) -> bool:
     """Tell "Mark" from "a mark", and "Victoria" from "Victoria Park"."""
     word = mention.spoken_text
     if re.match(r" (?:Park|Street|Road|Avenue|Station|Hospital)\b", transcript.cased_text[mention.end :]):
@@ -84,7 +95,7 @@ def is_used_as_name(mention: Mention[list[NamedRecord]], transcript: Transcript)
     return is_first_name and not mention.is_preceded_by(NON_NAME_PREFIX) and not mention.is_followed_by(NON_NAME_SUFFIX)
 
 
-def find_misspelled_names(transcript: Transcript, records: list[NamedRecord]) -> Iterator[Mention[list[NamedRecord]]]:
+def find_misspelled_names(transcript: Transcript, records: list[NamedRecord]) -> Iterator[NameMention]:
     name_keys = [(build_phonetic_key(word), record) for record in records for word in split_name(record.name)[1]]
     for match in re.finditer(r"(?<!')\b[a-z]{3,}\b(?!'t)", transcript.folded_text):
         is_capitalized = transcript.cased_text[match.start()].isupper()

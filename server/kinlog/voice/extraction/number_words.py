@@ -16,7 +16,9 @@ ORDINALS = {word: value for value, word in enumerate(ORDINAL_WORDS.split())} | {
 NUMBER_VALUES = CARDINALS | ORDINALS
 UNIT_WORDS = [word for word, value in NUMBER_VALUES.items() if 1 <= value <= 9]
 
-NUMBER_PATTERN = re.compile(rf"\b(?:(?:{'|'.join(TENS)}) (?:{'|'.join(UNIT_WORDS)})|{'|'.join(NUMBER_VALUES)})\b")
+NUMBER_PATTERN = re.compile(
+    rf"\b(?:(?:{'|'.join(TENS)}) (?:{'|'.join(UNIT_WORDS)})|{'|'.join(NUMBER_VALUES)})(?=(?:ish)?\b)"
+)
 SPOKEN_ZERO_PATTERN = re.compile(r"(?<=\d) oh? (?=\d\b)")
 
 

@@ -3,8 +3,7 @@
 import re
 
 from kinlog.models.family import ContactRelation
-from kinlog.voice.extraction.mentions import Mention
-from kinlog.voice.extraction.names import build_aliases, find_name_mentions
+from kinlog.voice.extraction.names import NameMention, build_aliases
 from kinlog.voice.extraction.records import NamedRecord, WorkspaceRecords
 from kinlog.voice.extraction.transcript import Transcript
 
@@ -20,7 +19,7 @@ RELATION_PATTERNS = {
     ContactRelation.LAWYER: r"\bmy (?:lawyer|solicitor|attorney|barrister)\b",
 }
 ALL_CHILDREN_PATTERN = re.compile(
-    r"(?<!one of )\b(?:the|my|our|both|all|all three|all four) (?:two |three |four )?"
+    r"(?:(?<!one of )\b(?:the|my|our|both|all three|all four) (?:two |three |four )?|^|[.,] |\b(?:and|so|but) )"
     r"(?:kids|children|kiddos|kiddies|little ones|bairns|weans)\b(?! (?:in|from) (?:his|her) class|'s hospital)"
 )
 # With more than two children, these phrases can mean a subset.
@@ -32,13 +31,12 @@ NEGATION_PREFIX = r"\b(?:not|it wasn't|nothing to do with|not about) "
 ABSENCE_SUFFIX = r" (?:wasn't|was not) (?:even )?(?:there|involved|present|with (?:us|me|them)|home|around)\b"
 
 
-def find_named_records(transcript: Transcript, records: WorkspaceRecords) -> set[NamedRecord]:
+def select_named_records(mentions: list[NameMention]) -> set[NamedRecord]:
     """A name that fits several records selects none of them."""
-    mentions = find_name_mentions(transcript, records.contacts + records.children)
     return {mention.value[0] for mention in mentions if len(mention.value) == 1 and not is_excluded(mention)}
 
 
-def is_excluded(mention: Mention[list[NamedRecord]]) -> bool:
+def is_excluded(mention: NameMention) -> bool:
     # The co-parent's absence is usually the incident itself.
     is_absent = mention.value[0].relation != ContactRelation.COPARENT and mention.is_followed_by(ABSENCE_SUFFIX)
     return is_absent or (mention.is_preceded_by(NEGATION_PREFIX) and not mention.is_followed_by("'s"))

@@ -48,5 +48,7 @@ def is_rating(mention: Mention[int]) -> bool:
         return not mention.is_preceded_by(r"\b(?:this|that) ") or mention.value != 1
     if mention.is_followed_by(r" (?:for |in |on |on the )?(?:severity|seriousness|scale)\b(?!,? \d)"):
         return mention.is_preceded_by(rf"\b{ARTICLE}|[.,] ")
-    is_last_phrase = mention.is_preceded_by(rf"\b{ARTICLE}") and mention.is_followed_by(r"\W*$")
+    is_last_phrase = mention.is_preceded_by(
+        rf"\b{ARTICLE}|[.!?] |\bi(?:'d| would|'ll) (?:say|go|go with) "
+    ) and mention.is_followed_by(r"\W*$")
     return is_last_phrase or (mention.is_preceded_by(JUDGEMENT_PREFIX) and mention.is_followed_by(PHRASE_END))

@@ -31,11 +31,11 @@ QUANTITY_SUFFIX = (
     r"(?:%|/|[.,:]\d| (?:(?:or|to) \d+ |and a half |whole |more |different |separate |missed )?"
     r"(?:seconds?|min|mins|minutes?|hours?|days?|nights|weeks?|weekends|months?|years?|times|out of|of|percent|per"
     r"|dollars?|bucks|pounds?|quid|grand|hundred|thousand|degrees|point|miles?|mph|k|ks|kilomet\w+|ml|mg|texts"
-    rf"|messages|calls|emails|voicemails|visits|kids|children|people|things?|stage|beers|drinks|{MONTH})\b)"
+    rf"|messages|calls|emails|voicemails|visits|people|things?|stage|beers|drinks|{MONTH})\b)"
 )
 QUANTITY_PREFIX = (
-    rf"[$£€]|\b(?:{MONTH}|paid|pay|owes?|owed|owes me|cost|costs|fever|temperature|temp|hundred and|severity|level"
-    r"|year|grade|age|aged|number|room|route|highway)(?: of| was| is| at)? "
+    rf"[$£€]|\b(?:{MONTH}|(?:paid|pays?|owes?|owed|sent|costs?)(?: me)?|fever|temperature|temp|hundred and|severity|level"
+    r"|year|grade|age|aged|number|room|route|highway|(?:hundred|dollars|pounds|quid) instead)(?: of| was| is)? "
 )
 TIME_PREPOSITION = rf"\b(?:at|till|til|until),? {HEDGE}"
 TIME_PREFIX = (
@@ -44,9 +44,9 @@ TIME_PREFIX = (
 )
 PHRASE_END = (
     r"(?:[.,?!]|$| (?:and|but|so|when|with|at|on|in|for|from|to|this|last|that|the|sharp|i|he|she|we|they|it|no|or"
-    rf"|like|as|because|which|instead|outside|now|never|{DAY})\b)"
+    rf"|before|until|till|then|there|like|as|because|which|instead|outside|now|never|{DAY})\b)"
 )
-DAY_SUFFIX = rf",? (?:in the|this|last|that|at|on|yesterday)? ?{DAY}\b"
+AGE_OR_RATING_PREFIX = rf"\b(?:(?:s?he|who)(?: is| was|'s)|i'd|i would|i'll) (?:say )?{HEDGE}"
 
 
 @dataclass(frozen=True)
@@ -83,15 +83,14 @@ def parse_time(parts: dict[str, str]) -> SpokenTime:
 
 def is_clock_time(mention: Mention[SpokenTime]) -> bool:
     """The less a number resembles a time, the more context it needs."""
-    if re.search(r"am|pm|oclock|noon|mid|:|past|quarter", mention.spoken_text):
+    if re.search(r"\b[ap]m\b|oclock|noon|mid|:|past|quarter|ish", mention.spoken_text):
         return True
     if mention.is_followed_by(QUANTITY_SUFFIX) or mention.is_preceded_by(QUANTITY_PREFIX):
         return False
     if mention.is_followed_by(r" (?!at |on |in |the )\w+ (?:street|road|avenue|lane)\b"):
         return False
-    if mention.spoken_text.startswith("half") or mention.is_preceded_by(TIME_PREPOSITION):
+    has_minutes = re.search(r"\d[. ]\d\d|half|(?:to|after|till?) \d", mention.spoken_text)
+    if has_minutes or mention.is_preceded_by(TIME_PREPOSITION):
         return True
-    if mention.spoken_text.isdigit():
-        has_prefix = mention.is_preceded_by(TIME_PREFIX) and not mention.is_preceded_by(r"\bs?he (?:is|was) \w* ?")
-        return (has_prefix and mention.is_followed_by(PHRASE_END)) or mention.is_followed_by(rf" in the {DAY}")
-    return mention.is_preceded_by(rf"{TIME_PREFIX}|^|[.,] ") or mention.is_followed_by(DAY_SUFFIX)
+    has_prefix = mention.is_preceded_by(TIME_PREFIX) and not mention.is_preceded_by(AGE_OR_RATING_PREFIX)
+    return (has_prefix and mention.is_followed_by(PHRASE_END)) or mention.is_followed_by(rf" in the {DAY}")

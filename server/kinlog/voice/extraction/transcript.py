@@ -10,7 +10,7 @@ PUNCTUATION_REPLACEMENTS = [
     (r"[\"\u201c\u201d\u00ad\u200b-\u200f\ufeff]", ""),
     (r"\s+", " "),
     (r" ?(?:[\u2013\u2014()]|--+| - |\.\.\.) ?", ", "),
-    (r"(?i)\b(?:u+m+|u+h+|erm|hmm+)\b,? ?", ""),
+    (r",? ?\b(?:[Uu]m+|[Uu]h+|[Ee]rm|[Hh]mm+)\b,?|, (?:like|you know),", ""),
 ]
 SPELLING_REPLACEMENTS = [
     (r"(?<![a-z'])([ap])(?:\. ?| )m\b\.?", r"\1m"),
