@@ -12,16 +12,44 @@ import { describeReportResult } from "@/domain/reports/reportDescriptions";
 import { useFinishedReport } from "@/hooks/reports/useFinishedReport";
 import type { ReportResponse } from "@/types/api";
 
-export function FinishedReport({ report }: { report: ReportResponse }): ReactNode {
-  const { fileQuery, downloadProgress, PdfView, hasPreviewFailed, handlePreviewError, handleShare, handleOriginals } = useFinishedReport(report);
+export function FinishedReport({
+  report,
+}: {
+  report: ReportResponse;
+}): ReactNode {
+  const {
+    fileQuery,
+    downloadProgress,
+    PdfView,
+    hasPreviewFailed,
+    handlePreviewError,
+    handleShare,
+    handleOriginals,
+  } = useFinishedReport(report);
 
   function renderStatus(): ReactNode {
     if (hasPreviewFailed)
-      return <EmptyState icon="file-eye-outline" title="No preview on this phone" message="Share the PDF to another app to read it before you send it." />;
+      return (
+        <EmptyState
+          icon="file-eye-outline"
+          title="No preview on this phone"
+          message="Share the PDF to another app to read it before you send it."
+        />
+      );
     if (fileQuery.isError)
-      return <ErrorState title="The PDF couldn't be downloaded" message="Check your connection and your phone's free space." onRetry={() => fileQuery.refetch()} />;
+      return (
+        <ErrorState
+          title="The PDF couldn't be downloaded"
+          message="Check your connection and your phone's free space."
+          onRetry={() => fileQuery.refetch()}
+        />
+      );
     return (
-      <EmptyState icon="file-document-outline" title="Your PDF is ready" message="It will open here in a moment.">
+      <EmptyState
+        icon="file-document-outline"
+        title="Your PDF is ready"
+        message="It will open here in a moment."
+      >
         <JobProgress label="Downloading…" progress={downloadProgress} />
       </EmptyState>
     );
@@ -38,8 +66,20 @@ export function FinishedReport({ report }: { report: ReportResponse }): ReactNod
       </View>
       <ActionBar status={describeReportResult(report)}>
         <Columns minColumnWidth={136}>
-          {report.kind === "report" && <Button variant="outlined" label="Originals" icon="folder-zip-outline" onPress={handleOriginals} />}
-          <Button label="Share PDF" icon="export-variant" isDisabled={!fileQuery.data} onPress={handleShare} />
+          {report.kind === "report" && (
+            <Button
+              variant="outlined"
+              label="Originals"
+              icon="folder-zip-outline"
+              onPress={handleOriginals}
+            />
+          )}
+          <Button
+            label="Share PDF"
+            icon="export-variant"
+            isDisabled={!fileQuery.data}
+            onPress={handleShare}
+          />
         </Columns>
       </ActionBar>
     </>

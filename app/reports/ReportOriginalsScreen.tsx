@@ -14,12 +14,28 @@ import { useReportOriginals } from "@/hooks/reports/useReportOriginals";
 import type { ReportOriginal } from "@/types/api";
 import type { ScreenProps } from "@/types/navigation";
 
-export function ReportOriginalsScreen({ route }: ScreenProps<"ReportOriginals">): ReactNode {
-  const { query, includedGpsFileIds, archive, isCreating, handleGpsFileChange, handleCreate, handleBack } = useReportOriginals(route.params.reportId);
+export function ReportOriginalsScreen({
+  route,
+}: ScreenProps<"ReportOriginals">): ReactNode {
+  const {
+    query,
+    includedGpsFileIds,
+    archive,
+    isCreating,
+    handleGpsFileChange,
+    handleCreate,
+    handleBack,
+  } = useReportOriginals(route.params.reportId);
 
   function renderOriginals(originals: ReportOriginal[]): ReactNode {
     if (originals.length === 0)
-      return <EmptyState icon="paperclip" title="This report lists no files" message="If its entries have attachments, make it again with “Include attachments list” turned on." />;
+      return (
+        <EmptyState
+          icon="paperclip"
+          title="This report lists no files"
+          message="If its entries have attachments, make it again with “Include attachments list” turned on."
+        />
+      );
     return (
       <>
         <CardList
@@ -27,26 +43,45 @@ export function ReportOriginalsScreen({ route }: ScreenProps<"ReportOriginals">)
           extraData={includedGpsFileIds}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
-            <OriginalCard original={item} isChecked={includedGpsFileIds.includes(item.id)} onChange={(isChecked) => handleGpsFileChange(item.id, isChecked)} />
+            <OriginalCard
+              original={item}
+              isChecked={includedGpsFileIds.includes(item.id)}
+              onChange={(isChecked) => handleGpsFileChange(item.id, isChecked)}
+            />
           )}
           ListHeaderComponent={
             <View style={styles.header}>
-              {!archive.isOnline && <OfflineBanner message="Making a ZIP needs a connection." />}
-              <Text color="textSecondary">One ZIP with this report and the unchanged files that it lists, each named by its entry or exhibit number.</Text>
+              {!archive.isOnline && (
+                <OfflineBanner message="Making a ZIP needs a connection." />
+              )}
+              <Text color="textSecondary">
+                One ZIP with this report and the unchanged files that it lists,
+                each named by its entry or exhibit number.
+              </Text>
               {originals.some(({ hasGpsPosition }) => hasGpsPosition) && (
-                <Banner icon="map-marker-alert-outline" title="Some files show where they were made" message="The other parent may see these files. Those with a GPS position are left out unless you tick them." />
+                <Banner
+                  icon="map-marker-alert-outline"
+                  title="Some files show where they were made"
+                  message="The other parent may see these files. Those with a GPS position are left out unless you tick them."
+                />
               )}
             </View>
           }
         />
-        <ArchiveActionBar {...archive} isCreating={isCreating} onCreate={handleCreate} />
+        <ArchiveActionBar
+          {...archive}
+          isCreating={isCreating}
+          onCreate={handleCreate}
+        />
       </>
     );
   }
 
   return (
     <Screen title="Originals" onBack={handleBack}>
-      <ServerQueryContent query={query} isOnline={archive.isOnline}>{renderOriginals}</ServerQueryContent>
+      <ServerQueryContent query={query} isOnline={archive.isOnline}>
+        {renderOriginals}
+      </ServerQueryContent>
     </Screen>
   );
 }

@@ -15,8 +15,17 @@ import type { ScreenProps } from "@/types/navigation";
 
 import { FinishedReport } from "./FinishedReport";
 
-export function ReportPreviewScreen({ route }: ScreenProps<"ReportPreview">): ReactNode {
-  const { query, failureMessage, isOnline, handleRetry, handleDelete, handleBack } = useReportPreview(route.params.reportId);
+export function ReportPreviewScreen({
+  route,
+}: ScreenProps<"ReportPreview">): ReactNode {
+  const {
+    query,
+    failureMessage,
+    isOnline,
+    handleRetry,
+    handleDelete,
+    handleBack,
+  } = useReportPreview(route.params.reportId);
 
   function renderReport(report: ReportResponse): ReactNode {
     if (report.state === "done") return <FinishedReport report={report} />;
@@ -24,9 +33,17 @@ export function ReportPreviewScreen({ route }: ScreenProps<"ReportPreview">): Re
       <ScrollContent>
         {!isOnline && <OfflineBanner message="Reports need a connection." />}
         {failureMessage ? (
-          <ErrorState title="The PDF couldn't be made" message={failureMessage} onRetry={() => handleRetry(report)} />
+          <ErrorState
+            title="The PDF couldn't be made"
+            message={failureMessage}
+            onRetry={() => handleRetry(report)}
+          />
         ) : (
-          <EmptyState icon="file-document-outline" title="Making your PDF" message="You can leave this screen. It will be waiting under Earlier reports.">
+          <EmptyState
+            icon="file-document-outline"
+            title="Making your PDF"
+            message="You can leave this screen. It will be waiting under Earlier reports."
+          >
             <JobProgress label="Preparing…" progress={report.progress} />
           </EmptyState>
         )}
@@ -38,9 +55,18 @@ export function ReportPreviewScreen({ route }: ScreenProps<"ReportPreview">): Re
     <Screen
       title={query.data ? REPORT_KIND_LABELS[query.data.kind] : "Preview"}
       onBack={handleBack}
-      actions={<IconButton icon="trash-can-outline" label="Delete PDF" isDisabled={!query.data || !isOnline} onPress={handleDelete} />}
+      actions={
+        <IconButton
+          icon="trash-can-outline"
+          label="Delete PDF"
+          isDisabled={!query.data || !isOnline}
+          onPress={handleDelete}
+        />
+      }
     >
-      <ServerQueryContent query={query} isOnline={isOnline}>{renderReport}</ServerQueryContent>
+      <ServerQueryContent query={query} isOnline={isOnline}>
+        {renderReport}
+      </ServerQueryContent>
     </Screen>
   );
 }

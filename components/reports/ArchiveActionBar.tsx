@@ -23,7 +23,15 @@ type ArchiveActionBarProps = ArchiveJobState & {
   onCreate: () => void;
 };
 
-export function ArchiveActionBar({ job, failureMessage, downloadProgress, isOnline, isCreating, onCreate, onShare }: ArchiveActionBarProps): ReactNode {
+export function ArchiveActionBar({
+  job,
+  failureMessage,
+  downloadProgress,
+  isOnline,
+  isCreating,
+  onCreate,
+  onShare,
+}: ArchiveActionBarProps): ReactNode {
   if (downloadProgress !== undefined)
     return (
       <ActionBar>
@@ -38,14 +46,29 @@ export function ArchiveActionBar({ job, failureMessage, downloadProgress, isOnli
     );
   if (job?.state === "done" && !isCreating)
     return (
-      <ActionBar status={`Made ${formatDate(job.createdAt, "dateTime")} · ${formatFileSize(job.sizeBytes ?? 0)}`}>
-        <Button label="Share ZIP" icon="export-variant" isDisabled={!isOnline} onPress={() => onShare(job)} />
+      <ActionBar
+        status={`Made ${formatDate(job.createdAt, "dateTime")} · ${formatFileSize(job.sizeBytes ?? 0)}`}
+      >
+        <Button
+          label="Share ZIP"
+          icon="export-variant"
+          isDisabled={!isOnline}
+          onPress={() => onShare(job)}
+        />
       </ActionBar>
     );
   return (
     <ActionBar>
-      {failureMessage !== undefined && <Banner isError message={failureMessage} />}
-      <Button label={failureMessage ? "Try again" : "Create ZIP"} icon="folder-zip-outline" isDisabled={!isOnline} isLoading={isCreating} onPress={onCreate} />
+      {failureMessage !== undefined && (
+        <Banner isError message={failureMessage} />
+      )}
+      <Button
+        label={failureMessage ? "Try again" : "Create ZIP"}
+        icon="folder-zip-outline"
+        isDisabled={!isOnline}
+        isLoading={isCreating}
+        onPress={onCreate}
+      />
     </ActionBar>
   );
 }

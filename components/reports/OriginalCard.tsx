@@ -15,11 +15,19 @@ type OriginalCardProps = {
   onChange: (isChecked: boolean) => void;
 };
 
-export function OriginalCard({ original, isChecked, onChange }: OriginalCardProps): ReactNode {
+export function OriginalCard({
+  original,
+  isChecked,
+  onChange,
+}: OriginalCardProps): ReactNode {
   const summary = (
     <>
-      <Text variant="bodyStrong" numberOfLines={2}>{original.fileName}</Text>
-      <Text variant="detail" color="textSecondary">{describeOriginal(original)}</Text>
+      <Text variant="bodyStrong" numberOfLines={2}>
+        {original.fileName}
+      </Text>
+      <Text variant="detail" color="textSecondary">
+        {describeOriginal(original)}
+      </Text>
     </>
   );
   if (!original.isAvailable)
@@ -29,15 +37,31 @@ export function OriginalCard({ original, isChecked, onChange }: OriginalCardProp
         <Text variant="label">Left out: removed or not backed up</Text>
       </Card>
     );
-  if (!original.hasGpsPosition) return <Card badge={<IconBadge icon="file-check-outline" />}>{summary}</Card>;
+  if (!original.hasGpsPosition)
+    return (
+      <Card badge={<IconBadge icon="file-check-outline" />}>{summary}</Card>
+    );
   return (
-    <Touchable role="checkbox" aria-checked={isChecked} onPress={() => onChange(!isChecked)}>
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+    >
       <Card
         badge={<IconBadge icon="map-marker-alert-outline" />}
-        trailing={<Icon name={isChecked ? "checkbox-marked" : "checkbox-blank-outline"} color="primary" />}
+        trailing={
+          <Icon
+            name={isChecked ? "checkbox-marked" : "checkbox-blank-outline"}
+            color="primary"
+          />
+        }
       >
         {summary}
-        <Text variant="label">{isChecked ? "Included, with its GPS position" : "Left out: has a GPS position"}</Text>
+        <Text variant="label">
+          {isChecked
+            ? "Included, with its GPS position"
+            : "Left out: has a GPS position"}
+        </Text>
       </Card>
     </Touchable>
   );

@@ -10,10 +10,17 @@ type PeriodSectionProps = {
   onChange: (value: DateRange | undefined) => void;
 };
 
-export function PeriodSection({ value, onChange }: PeriodSectionProps): ReactNode {
+export function PeriodSection({
+  value,
+  onChange,
+}: PeriodSectionProps): ReactNode {
   return (
     <Section title="Period">
-      <DateRangeFields value={value} onChange={onChange} onClear={() => onChange(undefined)} />
+      <DateRangeFields
+        value={value}
+        onChange={onChange}
+        onClear={() => onChange(undefined)}
+      />
     </Section>
   );
 }

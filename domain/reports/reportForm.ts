@@ -47,7 +47,9 @@ export function selectConversationIds(
   conversations: { id: string }[],
 ): string[] {
   if (!includesConversations(values)) return [];
-  return conversations.length > 1 ? values.conversationIds : conversations.map(({ id }) => id);
+  return conversations.length > 1
+    ? values.conversationIds
+    : conversations.map(({ id }) => id);
 }
 
 /** An option that the form hides is sent as false, whatever it was set to before. */

@@ -11,7 +11,9 @@ import { showErrorToast } from "@/services/toasts";
 import type { ExportResponse } from "@/types/api";
 
 /** Downloads and shares the ZIP of `job`. Leaving the screen cancels the download. */
-export function useArchiveJob(job: ExportResponse | undefined): ArchiveJobState {
+export function useArchiveJob(
+  job: ExportResponse | undefined,
+): ArchiveJobState {
   const workspace = useWorkspace();
   const { system } = useAdapters();
   const [downloadProgress, setDownloadProgress] = useState(0);
@@ -31,7 +33,9 @@ export function useArchiveJob(job: ExportResponse | undefined): ArchiveJobState 
 
   return {
     job,
-    failureMessage: job?.errorCode ? getErrorCodeMessage(job.errorCode) : undefined,
+    failureMessage: job?.errorCode
+      ? getErrorCodeMessage(job.errorCode)
+      : undefined,
     downloadProgress: download.isPending ? downloadProgress : undefined,
     isOnline: useIsOnline(),
     onShare: (finishedJob) =>

@@ -19,7 +19,8 @@ export function useEarlierReports(): EarlierReports {
   return {
     query: useJobQuery(["reports"], (client) => listReports({ client })),
     isOnline: useIsOnline(),
-    handleOpen: ({ id }) => navigation.navigate("ReportPreview", { reportId: id }),
+    handleOpen: ({ id }) =>
+      navigation.navigate("ReportPreview", { reportId: id }),
     handleBack: navigation.goBack,
   };
 }

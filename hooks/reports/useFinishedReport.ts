@@ -5,7 +5,10 @@ import { useAdapters } from "@/context/AdaptersContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import type { MediaAdapter } from "@/services/device/media/types";
-import { downloadGeneratedFile, type GeneratedFile } from "@/services/reports/generatedFiles";
+import {
+  downloadGeneratedFile,
+  type GeneratedFile,
+} from "@/services/reports/generatedFiles";
 import { showErrorToast } from "@/services/toasts";
 import type { ReportResponse } from "@/types/api";
 
@@ -27,7 +30,11 @@ export function useFinishedReport(report: ReportResponse): FinishedReport {
   const [hasPreviewFailed, setHasPreviewFailed] = useState(false);
   const fileQuery = useQuery({
     queryKey: ["reportFile", report.id],
-    queryFn: ({ signal }) => downloadGeneratedFile(workspace, report, "pdf", { signal, onProgress: setDownloadProgress }),
+    queryFn: ({ signal }) =>
+      downloadGeneratedFile(workspace, report, "pdf", {
+        signal,
+        onProgress: setDownloadProgress,
+      }),
   });
 
   return {
@@ -36,7 +43,9 @@ export function useFinishedReport(report: ReportResponse): FinishedReport {
     PdfView: media.PdfView,
     hasPreviewFailed,
     handlePreviewError: () => setHasPreviewFailed(true),
-    handleShare: () => fileQuery.data && system.shareFile(fileQuery.data).catch(showErrorToast),
-    handleOriginals: () => navigation.navigate("ReportOriginals", { reportId: report.id }),
+    handleShare: () =>
+      fileQuery.data && system.shareFile(fileQuery.data).catch(showErrorToast),
+    handleOriginals: () =>
+      navigation.navigate("ReportOriginals", { reportId: report.id }),
   };
 }

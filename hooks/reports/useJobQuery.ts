@@ -1,5 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 
 import { useWorkspace } from "@/context/WorkspaceContext";
 import { type FileJob, isJobRunning } from "@/domain/reports/fileJobs";
@@ -16,7 +20,9 @@ export function useJobQuery<Data extends FileJob | FileJob[]>(
   const { api } = useWorkspace();
   return useQuery<Data>({
     queryKey,
-    queryFn: fetchJobs ? async () => (await fetchJobs(api.client)).data : skipToken,
+    queryFn: fetchJobs
+      ? async () => (await fetchJobs(api.client)).data
+      : skipToken,
     enabled: useIsFocused(),
     refetchInterval({ state }) {
       if (state.status === "error") return ERROR_POLL_INTERVAL_MS;

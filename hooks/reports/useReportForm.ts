@@ -39,7 +39,9 @@ export function useReportForm(): ReportForm {
   const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const requestConfirmation = useConfirmation();
-  const [values, setValues] = useState(() => createReportFormValues(new Date()));
+  const [values, setValues] = useState(() =>
+    createReportFormValues(new Date()),
+  );
 
   const query = useLocalQuery(["reportForm", values], (database) => {
     const conversations = listConversations(database);
@@ -62,7 +64,9 @@ export function useReportForm(): ReportForm {
     ({ id }) => navigation.navigate("ReportPreview", { reportId: id }),
   );
 
-  async function handleChange(changes: Partial<ReportFormValues>): Promise<void> {
+  async function handleChange(
+    changes: Partial<ReportFormValues>,
+  ): Promise<void> {
     // The form must keep showing the options of the request that is being sent.
     if (creation.isPending) return;
     const isConfirmed =

@@ -1,15 +1,26 @@
-import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useState } from "react";
 
 import type { ArchiveJobState } from "@/components/reports/ArchiveActionBar";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
-import { createReportBundle, getExport, listReportOriginals } from "@/services/api/generated";
+import {
+  createReportBundle,
+  getExport,
+  listReportOriginals,
+} from "@/services/api/generated";
 import { showErrorToast } from "@/services/toasts";
 import type { ReportOriginal } from "@/types/api";
 
 import { useArchiveJob } from "./useArchiveJob";
 import { useJobQuery } from "./useJobQuery";
+
+// The server reads every cited file to find GPS positions.
+const LISTING_TIMEOUT_MS = 300_000;
 
 type ReportOriginals = {
   query: UseQueryResult<ReportOriginal[]>;
@@ -27,14 +38,29 @@ export function useReportOriginals(reportId: string): ReportOriginals {
   const [includedGpsFileIds, setIncludedGpsFileIds] = useState<string[]>([]);
   const query = useQuery({
     queryKey: ["reportOriginals", reportId],
-    queryFn: async () => (await listReportOriginals({ client, path: { id: reportId } })).data,
+    queryFn: async () =>
+      (
+        await listReportOriginals({
+          client,
+          path: { id: reportId },
+          timeout: LISTING_TIMEOUT_MS,
+        })
+      ).data,
   });
   const creation = useMutation({
-    mutationFn: () => createReportBundle({ client, path: { id: reportId }, body: { includedGpsFileIds } }),
+    mutationFn: () =>
+      createReportBundle({
+        client,
+        path: { id: reportId },
+        body: { includedGpsFileIds },
+      }),
     onError: showErrorToast,
   });
   const bundle = creation.data?.data;
-  const jobQuery = useJobQuery(["export", bundle?.id], bundle && (() => getExport({ client, path: { id: bundle.id } })));
+  const jobQuery = useJobQuery(
+    ["export", bundle?.id],
+    bundle && (() => getExport({ client, path: { id: bundle.id } })),
+  );
 
   function handleGpsFileChange(fileId: string, isIncluded: boolean): void {
     const otherIds = includedGpsFileIds.filter((id) => id !== fileId);

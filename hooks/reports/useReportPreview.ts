@@ -4,8 +4,8 @@ import { useConfirmation } from "@/context/ConfirmationContext";
 import { useIsOnline } from "@/context/ConnectivityContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
-import { getReport } from "@/services/api/generated";
 import { getErrorCodeMessage } from "@/services/api/errorMessages";
+import { getReport } from "@/services/api/generated";
 import { removeReport, retryReport } from "@/services/reports/reportRequests";
 import { showErrorToast } from "@/services/toasts";
 import type { ReportResponse } from "@/types/api";
@@ -26,7 +26,9 @@ export function useReportPreview(reportId: string): ReportPreview {
   const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const requestConfirmation = useConfirmation();
-  const query = useJobQuery(["report", reportId], (client) => getReport({ client, path: { id: reportId } }));
+  const query = useJobQuery(["report", reportId], (client) =>
+    getReport({ client, path: { id: reportId } }),
+  );
   const retry = useMutation({
     mutationFn: (report: ReportResponse) => retryReport(workspace, report),
     onError: showErrorToast,
@@ -40,16 +42,21 @@ export function useReportPreview(reportId: string): ReportPreview {
   async function handleDelete(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: "Delete this PDF?",
-      message: "Your records don't change, and copies that you have shared can still be verified.",
+      message:
+        "Your records don't change, and copies that you have shared can still be verified.",
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (isConfirmed) removal.mutate(undefined, { onSuccess: () => navigation.goBack() });
+    if (isConfirmed)
+      removal.mutate(undefined, { onSuccess: () => navigation.goBack() });
   }
 
   return {
     query,
-    failureMessage: errorCode && !retry.isPending ? getErrorCodeMessage(errorCode) : undefined,
+    failureMessage:
+      errorCode && !retry.isPending
+        ? getErrorCodeMessage(errorCode)
+        : undefined,
     isOnline: useIsOnline(),
     handleRetry: (report) =>
       retry.mutate(report, {

@@ -39,6 +39,9 @@ export function useSyncedRequest<Result>(
 
   return {
     isPending: mutation.isPending,
-    start: () => mutation.mutate(undefined, { onSuccess: (result) => result && onSent?.(result) }),
+    start: () =>
+      mutation.mutate(undefined, {
+        onSuccess: (result) => result && onSent?.(result),
+      }),
   };
 }

@@ -5,7 +5,10 @@ import { useIsOnline } from "@/context/ConnectivityContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import type { DateRange } from "@/domain/dates";
 import { getRegionalSettings } from "@/domain/reports/regionalSettings";
-import { type MatchSummary, summarizeMatches } from "@/domain/reports/reportForm";
+import {
+  type MatchSummary,
+  summarizeMatches,
+} from "@/domain/reports/reportForm";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { getConversation } from "@/services/database/queries/conversations";
@@ -29,13 +32,24 @@ export function useTranscriptForm(conversationId: string): TranscriptForm {
   const workspace = useWorkspace();
   const [dateRange, setDateRange] = useState<DateRange>();
 
-  const query = useLocalQuery(["transcriptForm", conversationId, dateRange], (database) => ({
-    peerName: getConversation(database, conversationId).peerName,
-    summary: summarizeMatches(dateRange, countConversationMatches(database, [conversationId], dateRange)),
-  }));
+  const query = useLocalQuery(
+    ["transcriptForm", conversationId, dateRange],
+    (database) => ({
+      peerName: getConversation(database, conversationId).peerName,
+      summary: summarizeMatches(
+        dateRange,
+        countConversationMatches(database, [conversationId], dateRange),
+      ),
+    }),
+  );
 
   const creation = useMutation({
-    mutationFn: () => requestPdf(workspace, { conversationId, ...dateRange, ...getRegionalSettings() }),
+    mutationFn: () =>
+      requestPdf(workspace, {
+        conversationId,
+        ...dateRange,
+        ...getRegionalSettings(),
+      }),
     onError: showErrorToast,
   });
 
@@ -47,7 +61,8 @@ export function useTranscriptForm(conversationId: string): TranscriptForm {
     handleDateRangeChange: setDateRange,
     handleCreate: () =>
       creation.mutate(undefined, {
-        onSuccess: ({ id }) => navigation.navigate("ReportPreview", { reportId: id }),
+        onSuccess: ({ id }) =>
+          navigation.navigate("ReportPreview", { reportId: id }),
       }),
     handleEarlierReports: () => navigation.navigate("EarlierReports"),
     handleBack: navigation.goBack,

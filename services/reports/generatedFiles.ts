@@ -30,12 +30,23 @@ export async function downloadGeneratedFile(
   const path = `${getCacheDirectory(fileType)}/${fileRemoteId}/${fileName}`;
   if (!(await files.findUri(path))) {
     await deleteGeneratedFiles(workspace, fileType);
-    await downloadFile(workspace, { ...options, urlPath: `/files/${fileRemoteId}`, path });
+    await downloadFile(workspace, {
+      ...options,
+      urlPath: `/files/${fileRemoteId}`,
+      path,
+    });
   }
   // Hashing would load the whole file, and an export can exceed the device's memory.
   if ((await files.getSizeBytes(path)) !== sizeBytes) {
     await files.deletePath(path);
-    throw new AppError("hash_mismatch", `download does not have sizeBytes=${sizeBytes}`);
+    throw new AppError(
+      "hash_mismatch",
+      `download does not have sizeBytes=${sizeBytes}`,
+    );
   }
-  return { uri: await getStoredFileUri(workspace, path), fileName, mime: `application/${fileType}` };
+  return {
+    uri: await getStoredFileUri(workspace, path),
+    fileName,
+    mime: `application/${fileType}`,
+  };
 }

@@ -2,7 +2,10 @@ import { endOfDay, parseISO } from "date-fns";
 import { and, between, count, eq, inArray, type SQL } from "drizzle-orm";
 
 import type { DateRange } from "@/domain/dates";
-import type { MatchCounts, ReportFormValues } from "@/domain/reports/reportForm";
+import type {
+  MatchCounts,
+  ReportFormValues,
+} from "@/domain/reports/reportForm";
 import type { Database } from "@/services/database/database";
 import { countIncidents } from "@/services/database/queries/incidents";
 import { IS_USER_MESSAGE } from "@/services/database/queries/messages";

@@ -102,6 +102,12 @@ class SystemEventBlock:
 
 
 @dataclass(frozen=True)
+class ExhibitIndexBlock:
+    # The title and the citing entries of each exhibit, from exhibit 1.
+    rows: list[list[str]]
+
+
+@dataclass(frozen=True)
 class ExhibitPageBlock:
     exhibit_number: int
     title: str
@@ -122,6 +128,7 @@ Block = (
     | IncidentBlock
     | MessageBlock
     | SystemEventBlock
+    | ExhibitIndexBlock
     | ExhibitPageBlock
 )
 

@@ -12,12 +12,20 @@ from typing import Any
 
 from pypdf import PageObject, PasswordType, PdfReader, PdfWriter, Transformation
 from pypdf.constants import AnnotationFlag
-from pypdf.generic import DecodedStreamObject, DictionaryObject, NameObject, RectangleObject, StreamObject
+from pypdf.generic import (
+    BooleanObject,
+    DecodedStreamObject,
+    DictionaryObject,
+    NameObject,
+    RectangleObject,
+    StreamObject,
+)
 
 from kinlog.pdf.compiler import compile_template
 from kinlog.pdf.embedded_metadata import remove_embedded_metadata
 
 CONTENTLESS_ANNOTATION_TYPES = {"/Link", "/Popup"}
+TEXT_FIELD_TYPES = {"/Tx", "/Ch"}
 IDENTITY_MATRIX = (1, 0, 0, 1, 0, 0)
 
 
@@ -32,10 +40,10 @@ def flatten_pdf(source_path: Path, output_path: Path) -> FlatteningResult:
     reader = PdfReader(source_path)
     if reader.is_encrypted and reader.decrypt("") == PasswordType.NOT_DECRYPTED:
         return FlatteningResult(is_password_protected=True)
-    writer = PdfWriter()
+    writer = PdfWriter(clone_from=reader)
     omitted_annotation_count = 0
-    for source_page in reader.pages:
-        page = writer.add_page(source_page)
+    for page in writer.pages:
+        generate_field_appearances(writer, page)
         omitted_annotation_count += flatten_annotations(page)
         remove_embedded_metadata(page)
     writer.pdf_header = "%PDF-1.7"
@@ -43,6 +51,18 @@ def flatten_pdf(source_path: Path, output_path: Path) -> FlatteningResult:
     # A file that Typst rejects must fail here, not in the compile of the report.
     compile_template(output_path.with_name("exhibit-check.typ"), output_path.name, output_path.with_suffix(".check"))
     return FlatteningResult(page_count=len(writer.pages), omitted_annotation_count=omitted_annotation_count)
+
+
+def generate_field_appearances(writer: PdfWriter, page: PageObject) -> None:
+    """A form with NeedAppearances stores only its values, and leaves drawing them to the viewer."""
+    form = writer.root_object.get("/AcroForm", DictionaryObject()).get_object()
+    if form.get("/NeedAppearances") != BooleanObject(True) or not page.annotations:
+        return
+    fields = writer.get_fields() or {}
+    values = {
+        name: field.value for name, field in fields.items() if field.field_type in TEXT_FIELD_TYPES and field.value
+    }
+    writer.update_page_form_field_values(page, values)
 
 
 def flatten_annotations(page: PageObject) -> int:

@@ -8,7 +8,7 @@ from kinlog.adapters.storage import FileStorage
 from kinlog.core.errors import ContentTooLargeError, ErrorCode
 from kinlog.models.attachments import Attachment
 from kinlog.models.conversations import ConversationFile
-from kinlog.pdf.blocks import Block, ExhibitPageBlock, FileCitation, HeadingBlock, TableBlock
+from kinlog.pdf.blocks import Block, ExhibitIndexBlock, ExhibitPageBlock, FileCitation, HeadingBlock
 from kinlog.pdf.exhibits import ConvertedFile, ExhibitPage, convert_file
 from kinlog.pdf.processes import map_concurrently
 from kinlog.reports.cited_files import CitedFile
@@ -118,10 +118,7 @@ class CitationIndex:
 def build_exhibit_blocks(exhibits: Sequence[Exhibit]) -> list[Block]:
     if not exhibits:
         return []
-    index_rows = [
-        [f"Exhibit {exhibit.number}", exhibit.title, exhibit.describe_entries().capitalize(), str(len(exhibit.pages))]
-        for exhibit in exhibits
-    ]
+    index_rows = [[exhibit.title, exhibit.describe_entries().capitalize()] for exhibit in exhibits]
     page_blocks = [
         ExhibitPageBlock(
             exhibit_number=exhibit.number,
@@ -137,6 +134,6 @@ def build_exhibit_blocks(exhibits: Sequence[Exhibit]) -> list[Block]:
     ]
     return [
         HeadingBlock("Index of exhibits", starts_page=True),
-        TableBlock("", ["Exhibit", "File", "Cited in", "Sheets"], index_rows, [2, 8, 3.5, 1.2]),
+        ExhibitIndexBlock(index_rows),
         *page_blocks,
     ]

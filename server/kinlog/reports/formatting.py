@@ -2,11 +2,12 @@
 
 import math
 import re
-from datetime import date, datetime
+from datetime import date, datetime, time
+from functools import lru_cache
+from typing import Literal
 from zoneinfo import ZoneInfo
 
 from babel import Locale, localedata
-from babel.dates import DateTimePattern
 
 from kinlog.models.incidents import TimePrecision
 from kinlog.reports.schemas import PdfRequest
@@ -16,6 +17,9 @@ LETTER_PAPER_REGIONS = {"BZ", "CA", "CL", "CO", "CR", "GT", "MX", "NI", "PA", "P
 # Language, optional script, region.
 REGION_PATTERN = re.compile(r"[A-Z]+(?:[-_][A-Z]{4})?[-_]([A-Z]{2})(?![A-Z])")
 FALLBACK_LOCALE = "en_GB"
+
+# "time", a CLDR date format name, or a CLDR skeleton.
+DateStyle = Literal["time", "long", "full", "yMMMM", "yMMMd", "yMMMEd"]
 
 
 def get_region(locale_name: str) -> str | None:
@@ -36,16 +40,27 @@ def format_file_size(size_bytes: int) -> str:
     return f"{size_kilobytes} KB" if size_kilobytes < 1024 else f"{size_kilobytes / 1024:.1f} MB"
 
 
+@lru_cache(maxsize=16_384)
+def format_value(value: date | time, style: DateStyle, locale_name: str) -> str:
+    locale = Locale.parse(locale_name)
+    if style == "time":
+        pattern = locale.time_formats["short"]
+    else:
+        pattern = locale.date_formats.get(style) or locale.datetime_skeletons[style]
+    # A search for "5:40 PM" would miss CLDR's narrow no-break space.
+    return str(pattern.apply(value, locale)).replace("\u202f", " ")
+
+
 class DateFormatter:
     def __init__(self, request: PdfRequest) -> None:
         locale_name = f"en_{get_region(request.locale)}"
-        self._locale = Locale.parse(locale_name if localedata.exists(locale_name) else FALLBACK_LOCALE)
+        self._locale_name = locale_name if localedata.exists(locale_name) else FALLBACK_LOCALE
         self._request = request
         self._time_zone = ZoneInfo(request.time_zone)
 
     def format_period(self) -> str:
         first_date, last_date = (
-            self._apply_pattern(self._locale.date_formats["long"], day) if day else None
+            format_value(day, "long", self._locale_name) if day else None
             for day in (self._request.from_date, self._request.to_date)
         )
         if first_date and last_date:
@@ -55,20 +70,19 @@ class DateFormatter:
         return f"Up to {last_date}" if last_date else "All dates"
 
     def format_month(self, instant: datetime) -> str:
-        return self._apply_skeleton("yMMMM", instant.astimezone(self._time_zone))
+        return self._format_date(instant.astimezone(self._time_zone), "yMMMM")
 
     def format_timestamp(self, instant: datetime, *, with_weekday: bool = False) -> str:
-        return self._format_local_timestamp(instant.astimezone(self._time_zone), with_weekday)
+        return self._format_date_and_time(instant.astimezone(self._time_zone), "yMMMEd" if with_weekday else "yMMMd")
 
     def format_occurrence(self, incident: IncidentContent) -> str:
         """Print no more of the time than the author stated."""
         stated_time = incident.occurred_at.astimezone(ZoneInfo(incident.time_zone))
         if incident.occurred_at_precision is TimePrecision.MONTH:
-            return self._apply_skeleton("yMMMM", stated_time)
+            return self._format_date(stated_time, "yMMMM")
         if incident.occurred_at_precision is TimePrecision.DAY:
-            return self._apply_pattern(self._locale.date_formats["full"], stated_time)
-        local_time = incident.occurred_at.astimezone(self._time_zone)
-        return f"{self._apply_pattern(self._locale.date_formats['full'], local_time)}, {self._format_time(local_time)}"
+            return self._format_date(stated_time, "full")
+        return self._format_date_and_time(incident.occurred_at.astimezone(self._time_zone), "full")
 
     def format_other_zone_time(self, incident: IncidentContent) -> str:
         """Return the time in the incident's own zone, or "" when it is approximate or the same as in the report's."""
@@ -76,21 +90,14 @@ class DateFormatter:
         has_same_offset = stated_time.utcoffset() == stated_time.astimezone(self._time_zone).utcoffset()
         if has_same_offset or incident.occurred_at_precision is not TimePrecision.MINUTE:
             return ""
-        return self._format_local_timestamp(stated_time, with_weekday=False)
+        return self._format_date_and_time(stated_time, "yMMMd")
 
-    def _format_local_timestamp(self, local_time: datetime, with_weekday: bool) -> str:
-        skeleton = "yMMMEd" if with_weekday else "yMMMd"
-        return f"{self._apply_skeleton(skeleton, local_time)}, {self._format_time(local_time)}"
+    def _format_date(self, local_time: datetime, style: DateStyle) -> str:
+        return format_value(local_time.date(), style, self._locale_name)
 
-    def _format_time(self, local_time: datetime) -> str:
+    def _format_date_and_time(self, local_time: datetime, style: DateStyle) -> str:
+        clock_time = format_value(time(local_time.hour, local_time.minute), "time", self._locale_name)
         zone_name = local_time.strftime("%Z")
         # A zone without an abbreviation has a name such as "+04".
         zone_label = zone_name if zone_name.isalpha() else f"UTC{zone_name}"
-        return f"{self._apply_pattern(self._locale.time_formats['short'], local_time)} {zone_label}"
-
-    def _apply_skeleton(self, skeleton: str, value: date) -> str:
-        return self._apply_pattern(self._locale.datetime_skeletons[skeleton], value)
-
-    def _apply_pattern(self, pattern: DateTimePattern, value: date) -> str:
-        # A search for "5:40 PM" would miss CLDR's narrow no-break space.
-        return pattern.apply(value, self._locale).replace("\u202f", " ")
+        return f"{self._format_date(local_time, style)}, {clock_time} {zone_label}"

@@ -5,7 +5,7 @@ import re
 from kinlog.reports.schemas import ReportRequest
 from kinlog.sync.records import IncidentContent
 
-COORDINATE = r"[-+\u2212]?\b\d{1,3}\.\d{3,}"
+COORDINATE = r"[-+\u2212]?\d{1,3}\.\d{3,}"
 COORDINATE_PAIR_PATTERN = re.compile(rf"{COORDINATE}\s*,\s*{COORDINATE}")
 # In the location field, also what remains of a pair that the author partly edited.
 COORDINATE_FRAGMENT_PATTERN = re.compile(rf"{COORDINATE}(?:[\s,]*[-+\u2212]?\d{{1,3}}\.\d+)?")

@@ -18,7 +18,7 @@ SYSTEM_EVENT_DESCRIPTIONS = {
 }
 MESSAGE_EXPLANATIONS = [
     "Messages cannot be edited or deleted. Their times come from Kinlog's server, not from either phone.",
-    "Names are self-chosen and Kinlog does not check them. The letter beside a name shows which account sent the entry.",
+    "Names are self-chosen and Kinlog does not check them. The letter beside a name identifies the sender's account.",
 ]
 
 
@@ -71,7 +71,9 @@ class MessageBlockBuilder:
         if message.call_started_at:
             parts.append(f"Call placed {self.dates.format_timestamp(message.call_started_at)}")
         else:
-            parts.append(f"First read {self.dates.format_timestamp(entry.read_at)}" if entry.read_at else "Not read")
+            parts.append(
+                f"First read {self.dates.format_timestamp(entry.read_at)}" if entry.read_at else "Not yet read"
+            )
         if message.attachment and not self.lists_attachments:
             parts.append("Sent with a file")
         if entry.transcript_number != number:

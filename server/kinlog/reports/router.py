@@ -1,15 +1,18 @@
-from datetime import timedelta
+from datetime import UTC, timedelta
 from uuid import UUID
 
 from fastapi import APIRouter, Depends
+from fastapi.responses import HTMLResponse
 
 from kinlog.dependencies import CurrentTime, CurrentUser, DatabaseSession, RuntimeDependency
 from kinlog.jobs.service import get_job
 from kinlog.models.reports import Report
+from kinlog.pages.rendering import render_page
 from kinlog.rate_limits.service import RateLimit
 from kinlog.reports import service
 from kinlog.reports.schemas import ReportRequest, ReportResponse, TranscriptRequest
 from kinlog.reports.tasks import GENERATE_REPORT_TASK
+from kinlog.reports.verification import find_verification
 
 REPORTS_PER_USER = RateLimit("reports_per_user", max_count=30, window=timedelta(hours=1))
 
@@ -68,3 +71,13 @@ def delete_report(id: UUID, user: CurrentUser, session: DatabaseSession, runtime
     report = service.delete_report(session, user.workspace_id, id)
     session.commit()
     runtime.storage.delete_file(report.storage_key)
+
+
+@router.get("/verify/{code}", include_in_schema=False)
+def show_verification_page(code: str, session: DatabaseSession) -> HTMLResponse:
+    """Public, so it shows no content and no names."""
+    verification = find_verification(session, code)
+    if verification is None:
+        return render_page("verify.html", status_code=404, sha256=None)
+    generated_at = verification.generated_at.astimezone(UTC)
+    return render_page("verify.html", sha256=verification.sha256, generated_at=generated_at)

@@ -1,7 +1,7 @@
 """The optional section that compares the parenting schedule with what the author recorded."""
 
 from kinlog.models.calendar import CalendarEvent, EventOutcome, Parent
-from kinlog.pdf.blocks import Block, FieldsBlock, HeadingBlock, LabelledValue, NotesBlock, TableBlock
+from kinlog.pdf.blocks import Block, HeadingBlock, NotesBlock, TableBlock
 from kinlog.reports.formatting import DateFormatter, format_count
 from kinlog.reports.sources import ReportSources
 from kinlog.schedule.overnights import OvernightTotals
@@ -41,7 +41,7 @@ def build_schedule_blocks(schedule: ScheduleSummary, sources: ReportSources, dat
             is_numeric=True,
         ),
         TableBlock(
-            "Handovers and visits",
+            "Each handover and visit",
             ["Due", "Event", "Outcome", "Outcome received"],
             [build_event_row(event, sources, dates) for event in schedule.events],
             column_widths=[3.3, 2.2, 3.3, 3.3],
@@ -49,13 +49,13 @@ def build_schedule_blocks(schedule: ScheduleSummary, sources: ReportSources, dat
     ]
     return [
         HeadingBlock("Parenting schedule", starts_page=True),
-        FieldsBlock(list_totals(schedule.totals)),
+        TableBlock("", ["Handovers and visits", "Total"], list_totals(schedule.totals), [3, 1], is_numeric=True),
         NotesBlock("How these are counted", EXPLANATIONS),
         *(table for table in tables if table.rows),
     ]
 
 
-def list_totals(totals: OutcomeTotals) -> list[LabelledValue]:
+def list_totals(totals: OutcomeTotals) -> list[list[str]]:
     counts_by_outcome = {
         EventOutcome.AS_PLANNED: totals.as_planned_count,
         EventOutcome.LATE: totals.late_count,
@@ -64,9 +64,9 @@ def list_totals(totals: OutcomeTotals) -> list[LabelledValue]:
         None: totals.not_recorded_count,
     }
     return [
-        LabelledValue("Planned", str(totals.planned_count)),
-        *(LabelledValue(OUTCOME_LABELS[outcome], str(count)) for outcome, count in counts_by_outcome.items()),
-        LabelledValue("Average lateness", format_lateness(totals)),
+        ["Planned", str(totals.planned_count)],
+        *([OUTCOME_LABELS[outcome], str(count)] for outcome, count in counts_by_outcome.items()),
+        ["Average lateness", format_lateness(totals)],
     ]
 
 

@@ -15,7 +15,8 @@ from kinlog.reports.sources import ReportSources
 ZERO_COUNT = "\N{EN DASH}"
 AUTHORSHIP_EXPLANATION = (
     "Incidents are the author's own account, and severity is the author's own rating. “Logged” is when an entry "
-    "was written, by the phone's clock. “Received” is when Kinlog's server stored it; the author cannot change that time."
+    "was written, by the phone's clock. “Received” is when Kinlog's server stored it; "
+    "the author cannot change that time."
 )
 VERSIONS_EXPLANATION = "An edited entry is followed by its earlier versions, showing what differs from the current one."
 PRECISION_EXPLANATION = "Where the author gave only a day or a month, the entry comes first in that day or month."

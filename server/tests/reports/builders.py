@@ -1,29 +1,4 @@
-"""Generates PDFs through the API and reads them."""
-
-import io
-from dataclasses import dataclass
-from functools import cached_property
-
-from PIL import Image
-from pypdf import PdfReader
-
-
-@dataclass
-class GeneratedPdf:
-    report: dict
-    content: bytes
-
-    @cached_property
-    def reader(self):
-        return PdfReader(io.BytesIO(self.content))
-
-    @cached_property
-    def page_texts(self):
-        return [" ".join(page.extract_text().split()) for page in self.reader.pages]
-
-    @property
-    def text(self):
-        return " ".join(self.page_texts)
+from tests.pdf.builders import ParsedPdf
 
 
 def request_report(client, **fields):
@@ -37,10 +12,8 @@ def get_report(client, report_id):
 def download_pdf(client, report_id):
     report = get_report(client, report_id)
     assert report["state"] == "done"
-    return GeneratedPdf(report, client.get(f"/files/{report['fileRemoteId']}").raise_for_status().content)
+    return ParsedPdf(client.get(f"/files/{report['fileRemoteId']}").raise_for_status().content)
 
 
-def encode_image(image=None, image_format="JPEG", **options):
-    buffer = io.BytesIO()
-    (image or Image.new("RGB", (40, 30), "red")).save(buffer, image_format, **options)
-    return buffer.getvalue()
+def build_period(from_date, to_date, time_zone="UTC"):
+    return {"from": from_date, "to": to_date, "timeZone": time_zone}

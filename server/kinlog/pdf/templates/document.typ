@@ -15,7 +15,7 @@
   if is_whole { place-page-number() }
   block(width: 100%, stroke: (top: hairline), inset: (top: 7pt), text(size: footer-size, fill: secondary-ink)[
     Kinlog is not a law firm and gives no legal advice. Generated #setup.generated_at. \
-    Verify this file at #link(setup.verification_url)
+    Verify this file at #setup.verification_url
   ])
 }
 
@@ -42,8 +42,15 @@
   // A link cannot point into another part.
   IncidentBlock: render-incident.with(has-links: is_whole),
   MessageBlock: render-message.with(has-links: is_whole),
+  ExhibitIndexBlock: render-exhibit-index.with(has-links: is_whole),
   SystemEventBlock: render-system-event,
   ExhibitPageBlock: render-exhibit-page,
 )
 
-#for data in blocks { renderers.at(data.type)(data) }
+#let previous-type = "HeadingBlock"
+#for data in blocks {
+  let types = (previous-type, data.type)
+  if "IncidentBlock" in types and "HeadingBlock" not in types { line(length: 100%, stroke: hairline) }
+  renderers.at(data.type)(data)
+  previous-type = data.type
+}

@@ -38,7 +38,7 @@
     if files != () { rows.push((label, files.map(file => format-file(file, has-links)).join())) }
   }
   if rows != () {
-    block(above: 9pt, grid(
+    block(above: 11pt, grid(
       columns: (label-column-width, 1fr),
       row-gutter: 6.5pt,
       ..for (label, value) in rows { (text(fill: secondary-ink, label), value) }
@@ -69,9 +69,8 @@
   ))
   block(
     width: 100%,
-    spacing: 12pt,
-    inset: (left: number-column-width, bottom: 12pt),
-    stroke: (bottom: hairline),
+    spacing: 13pt,
+    inset: (left: number-column-width),
     breakable: line-count > max-unbreakable-line-count or data.earlier_versions != (),
     {
       block(sticky: true, below: 9pt, text(size: 10pt, weight: "bold", {

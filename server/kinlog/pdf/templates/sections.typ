@@ -35,16 +35,20 @@
   }
 ))
 
+#let format-table(column-titles, ..arguments) = text(size: 8.5pt, table(
+  inset: (x: 4pt, y: 5.5pt),
+  stroke: (_, _) => (bottom: hairline),
+  fill: (_, y) => if y == 0 { panel-fill },
+  table.header(..column-titles.map(title => text(size: 7.5pt, weight: "bold", title))),
+  ..arguments,
+))
+
 #let render-table(data) = {
   if data.caption != "" { format-caption(data.caption) }
-  set text(size: 8.5pt)
-  table(
+  format-table(
+    data.column_titles,
     columns: data.column_widths.map(width => width * 1fr),
     align: (x, _) => if data.is_numeric and x > 0 { right } else { left },
-    inset: (x: 4pt, y: 5.5pt),
-    stroke: (_, _) => (bottom: hairline),
-    fill: (_, y) => if y == 0 { panel-fill },
-    table.header(..data.column_titles.map(title => text(size: 7.5pt, weight: "bold", format-inline(title)))),
     ..data.rows.flatten().map(value => table.cell(breakable: false, format-inline(value))),
     ..data.total_row.map(strong),
   )
@@ -53,10 +57,20 @@
 #let render-notes(data) = {
   format-caption(data.caption)
   set text(size: 8.5pt, fill: secondary-ink)
-  list(spacing: 8pt, ..data.paragraphs.map(format-inline))
+  list(spacing: 8pt, ..data.paragraphs.map(paragraph => paragraph.replace("'", "’")))
 }
 
 #let get-exhibit-label(number) = label("exhibit-" + str(number))
+
+#let render-exhibit-index(data, has-links: false) = format-table(
+  ("Exhibit", "File", "Cited in", if has-links { "Page" } else { "" }),
+  columns: (auto, 5fr, 2fr, auto),
+  align: (left, left, left, right),
+  ..for (number, values) in data.rows.enumerate(start: 1) {
+    let target = get-exhibit-label(number)
+    (strong(str(number)), ..values.map(format-inline), if has-links { link(target, context locate(target).page()) })
+  },
+)
 
 #let render-exhibit-page(data) = {
   let name = "Exhibit " + str(data.exhibit_number)
