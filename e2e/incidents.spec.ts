@@ -158,7 +158,7 @@ test("a second device downloads a removed file from the earlier version, byte-id
   await saveIncident(page);
   await pressButton(page, "Edit incident");
   await pressButton(page, `Remove ${photo.name}`);
-  await pressButton(page, "Remove");
+  await pressButton(page, "Remove file");
   await saveIncident(page);
   await pressButton(page, "View original");
   await page.context().setOffline(false);

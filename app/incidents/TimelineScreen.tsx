@@ -20,7 +20,7 @@ import type { ScreenProps } from "@/types/navigation";
 export function TimelineScreen({ route }: ScreenProps<"Timeline">): ReactNode {
   const {
     rowsQuery,
-    listRef,
+    listKey,
     references,
     filter,
     matchCount,
@@ -102,10 +102,10 @@ export function TimelineScreen({ route }: ScreenProps<"Timeline">): ReactNode {
       <QueryContent query={rowsQuery}>
         {(rows) => (
           <CardList
-            ref={listRef}
+            key={listKey}
             data={rows}
             keyExtractor={({ key }) => key}
-            getItemType={({ type }) => type}
+
             keyboardDismissMode="on-drag"
             renderItem={({ item }) =>
               item.type === "heading" ? (

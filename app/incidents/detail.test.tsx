@@ -74,7 +74,7 @@ test("a removed file stays in the earlier version", async () => {
   await openOnlyIncident({ seedRecords: createIncidentWithFile });
   await pressButton("Edit incident");
   await pressButton("Remove Order.pdf");
-  await pressButton("Remove");
+  await pressButton("Remove file");
   await screen.findByText(/^0 of 20 files/);
   await saveAndOpenDetail();
   await screen.findByText("Evidence edited");

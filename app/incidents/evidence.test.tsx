@@ -102,7 +102,7 @@ test("removing an unsaved file deletes every copy of it", async () => {
   await screen.findByTestId("thumbnail");
 
   await pressButton("Remove photo.jpg");
-  await pressButton("Remove");
+  await pressButton("Remove file");
 
   await waitFor(() => expect([...app.files.contentsByPath.keys()]).toEqual([]));
 });

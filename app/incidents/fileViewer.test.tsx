@@ -3,8 +3,7 @@ import { createHash } from "node:crypto";
 import { Dimensions } from "react-native";
 
 import { createDataUri } from "@/dev/fakes/files";
-import { attachments } from "@/services/database/schema/attachments";
-import { createRecord } from "@/services/sync/localWrites";
+import { createFakeAdapters } from "@/test-utils/fakeAdapters";
 import {
   createIncident,
   createPickedPhoto,
@@ -33,9 +32,12 @@ async function openViewer(files: PickedFile[]) {
 }
 
 async function openRemotePdf(servedContent: string) {
-  const { adapters } = await openOnlyIncident({
+  const adapters = createFakeAdapters();
+  const { syncStore } = adapters.server;
+  await openOnlyIncident({
+    adapters,
     seedRecords(context) {
-      createRecord(context, "attachment", {
+      syncStore.putRecord("attachment", "remote", {
         ownerType: "incident",
         ownerId: createIncident(context),
         kind: "document",
@@ -44,15 +46,9 @@ async function openRemotePdf(servedContent: string) {
         sizeBytes: PDF_CONTENT.length,
         sha256: PDF_SHA256,
       });
-      context.transaction
-        .update(attachments)
-        .set({ uploadState: "done", uploadedAt: "2026-03-10T12:00:00Z" })
-        .run();
+      syncStore.storeFile("remote", Buffer.from(servedContent));
     },
   });
-  adapters.server.setHandler("GET /files/{id}", () =>
-    Buffer.from(servedContent),
-  );
   await pressButton("Open Order.pdf");
 }
 

@@ -76,7 +76,21 @@ export function FileGallery({
             aria-label={`Open ${file.fileName}`}
             onPress={() => onFilePress(index)}
           >
-            <FileThumbnail file={file} uri={thumbnailUris[file.id]} />
+            <FileThumbnail
+              file={file}
+              uri={thumbnailUris[file.id]}
+              style={styles.thumbnail}
+            />
+            {!thumbnailUris[file.id] && (
+              <Text
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                style={styles.fileName}
+              >
+                {file.fileName}
+              </Text>
+            )}
           </Touchable>
           {onRemove ? (
             <Touchable
@@ -133,6 +147,14 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xs },
   cell: { width: "25%", padding: SPACING.xs },
   centered: { alignItems: "center", justifyContent: "center" },
+  thumbnail: { paddingBottom: SPACING.md },
+  fileName: {
+    position: "absolute",
+    left: SPACING.xs,
+    right: SPACING.xs,
+    bottom: SPACING.xs,
+    textAlign: "center",
+  },
   uploadState: { marginTop: SPACING.xs },
   addButton: {
     aspectRatio: 1,

@@ -1,11 +1,19 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, useColorScheme, View } from "react-native";
+import {
+  StyleSheet,
+  useColorScheme,
+  useWindowDimensions,
+  View,
+} from "react-native";
 
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { SEVERITY_STYLES } from "@/constants/severity";
 import { FIXED_COLORS, RADII, SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/ui/useColors";
+
+// Below this window width a fifth of the row cannot hold the longest label, so tiles fit their text and wrap.
+const EQUAL_TILES_MIN_WIDTH_DP = 375;
 
 type SeverityTileProps = {
   severity: number;
@@ -28,6 +36,8 @@ export function SeverityTile({
   const colors = useColors();
   // The severity colors lack contrast as text on a dark surface.
   const isDark = useColorScheme() === "dark";
+  const { width, fontScale } = useWindowDimensions();
+  const hasEqualWidth = width / fontScale >= EQUAL_TILES_MIN_WIDTH_DP;
   const { label, color } = SEVERITY_STYLES[severity];
   const tileColors = isSelected
     ? { backgroundColor: color, borderColor: color }
@@ -37,7 +47,7 @@ export function SeverityTile({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
-      style={[styles.tile, tileColors]}
+      style={[styles.tile, hasEqualWidth && styles.equalWidth, tileColors]}
       onPress={() => onPress()}
     >
       <Text
@@ -78,5 +88,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.badge,
   },
+  equalWidth: { flexBasis: 0, paddingHorizontal: 0 },
   selectedText: { color: FIXED_COLORS.white },
 });

@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { useEffect, useEffectEvent, useState } from "react";
 import { toast } from "sonner-native";
 
 import type { IconName } from "@/components/Icon";
@@ -18,10 +19,12 @@ const PERMISSION_DENIED_TITLES = {
   library: "Kinlog doesn't have access to your photos",
 };
 
+type SourcePermission = keyof typeof PERMISSION_DENIED_TITLES;
+
 type FileSource = {
   label: string;
   icon: IconName;
-  permission?: keyof typeof PERMISSION_DENIED_TITLES;
+  permission?: SourcePermission;
   pickFiles: () => Promise<PickedFile[]>;
 };
 
@@ -46,6 +49,7 @@ export function useFilePicker({
   const workspace = useWorkspace();
   const navigation = useAppNavigation();
   const showActionMenu = useActionMenu();
+  const [denial, setDenial] = useState<{ permission: SourcePermission }>();
   const importMutation = useMutation({
     mutationFn: async (source: FileSource) =>
       importPickedFiles(workspace, media, await source.pickFiles(), maxCount),
@@ -84,25 +88,29 @@ export function useFilePicker({
     pickFiles: () => media.pickDocuments({ maxCount, isImageOnly }),
   };
 
+  const showAlternatives = useEffectEvent((permission: SourcePermission) =>
+    showActionMenu(PERMISSION_DENIED_TITLES[permission], [
+      {
+        ...documentSource,
+        onSelect: () => importMutation.mutate(documentSource),
+      },
+      {
+        label: "Open Settings",
+        icon: "cog-outline",
+        onSelect: () => system.openAppSettings().catch(showErrorToast),
+      },
+    ]),
+  );
+  // An effect, because the action sheet drops a menu that is opened before it has rendered as closed.
+  useEffect(() => {
+    if (denial) showAlternatives(denial.permission);
+  }, [denial]);
+
   async function openSource(source: FileSource): Promise<void> {
-    if (
-      source.permission &&
-      !(await media.requestPermission(source.permission))
-    ) {
-      showActionMenu(PERMISSION_DENIED_TITLES[source.permission], [
-        {
-          ...documentSource,
-          onSelect: () => importMutation.mutate(documentSource),
-        },
-        {
-          label: "Open Settings",
-          icon: "cog-outline",
-          onSelect: () => system.openAppSettings().catch(showErrorToast),
-        },
-      ]);
-      return;
-    }
-    importMutation.mutate(source);
+    const { permission } = source;
+    if (!permission || (await media.requestPermission(permission)))
+      importMutation.mutate(source);
+    else setDenial({ permission });
   }
 
   function openPicker(): void {

@@ -57,7 +57,7 @@ export function useEvidenceField(
       message: addedFile
         ? `Kinlog's copy of “${file.fileName}” will be deleted. If you took or recorded it here, there is no other copy.`
         : `“${file.fileName}” will stay with the earlier version of this incident.`,
-      confirmLabel: "Remove",
+      confirmLabel: "Remove file",
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -1,17 +1,10 @@
-import type { FlashListRef } from "@shopify/flash-list";
 import {
   type InfiniteData,
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
-import {
-  type RefObject,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-} from "react";
+import { useDeferredValue, useState } from "react";
 
 import { LOCAL_QUERY_KEY, useWorkspace } from "@/context/WorkspaceContext";
 import {
@@ -42,7 +35,8 @@ type TimelineState = {
   filter: IncidentFilter;
   /** Null while the filter has no criteria. */
   matchCount: number | null;
-  listRef: RefObject<FlashListRef<TimelineRow> | null>;
+  /** Changes with the filter, so that new results start at the top. */
+  listKey: string;
   handleFilterChange: (changes: IncidentFilter) => void;
   handleFilterReset: () => void;
   handleEndReached: () => void;
@@ -61,7 +55,6 @@ export function useTimeline(
 ): TimelineState {
   const { database } = useWorkspace();
   const navigation = useAppNavigation();
-  const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [filter, setFilter] = useState(parameters?.filter ?? {});
   const [appliedParameters, setAppliedParameters] = useState(parameters);
   if (parameters !== appliedParameters) {
@@ -95,16 +88,12 @@ export function useTimeline(
         : null,
   );
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [deferredFilter]);
-
   return {
     rowsQuery,
     references,
     filter,
     matchCount,
-    listRef,
+    listKey: JSON.stringify(deferredFilter),
     handleFilterChange: (changes) =>
       setFilter((current) => ({ ...current, ...changes })),
     handleFilterReset: () => setFilter({}),

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
 
 import {
@@ -13,6 +13,7 @@ const mockPlayer = {
   addListener: jest.fn().mockReturnValue({ remove: () => {} }),
 };
 
+jest.mock("react-native-pdf-renderer", () => "PdfRendererView");
 jest.mock("expo-camera", () => ({ CameraView: "CameraView" }));
 jest.mock("expo-video", () => ({
   useVideoPlayer: () => mockPlayer,
@@ -28,7 +29,7 @@ test("the PDF view reports a document that cannot be rendered", () => {
   const onError = jest.fn();
   render(<NativePdfView uri="file:///locked.pdf" onError={onError} />);
 
-  fireEvent(screen.root, "error", { nativeEvent: {} });
+  screen.root.props.onError();
 
   expect(onError).toHaveBeenCalled();
 });
