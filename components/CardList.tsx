@@ -1,34 +1,20 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { FlatList, type FlatListProps, StyleSheet } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 import { useContentPadding } from "@/hooks/ui/useContentPadding";
 
-function CardSeparator(): ReactNode {
-  return <View style={styles.separator} />;
-}
-
-export function CardList<Item>(
-  listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactNode {
+export function CardList<Item>(listProps: FlatListProps<Item>): ReactNode {
   const contentPadding = useContentPadding();
   return (
-    <FlashList
-      contentContainerStyle={contentPadding}
-      ItemSeparatorComponent={CardSeparator}
+    <FlatList
+      contentContainerStyle={[styles.content, contentPadding]}
       keyboardShouldPersistTaps="handled"
-      // By default FlashList keeps its position, which hides an item that is added at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  separator: { height: SPACING.md },
+  content: { flexGrow: 1, gap: SPACING.md },
 });

@@ -25,7 +25,6 @@ export function AgendaList({
         <CardList
           data={items}
           keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
-          getItemType={(item) => typeof item}
           renderItem={({ item }) =>
             typeof item === "string" ? (
               <SectionHeading title={formatDate(item, "fullDate")} />

@@ -103,7 +103,7 @@ export function CalendarScreen(): ReactNode {
             <ListRow
               icon="calendar-sync-outline"
               title="Set up a parenting schedule"
-              description="Plan handovers from a pattern such as 2-2-3"
+              description="Plan handovers from a pattern"
               onPress={calendar.handleScheduleAdd}
             />
             <ListRow

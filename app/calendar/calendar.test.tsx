@@ -85,7 +85,7 @@ test("one tap on Home records a handover as planned", async () => {
 
 test("a late outcome needs an arrival after the planned time", async () => {
   await renderWithPastHandover();
-  await pressButton(/^Differently/);
+  await pressButton(/^Not as planned/);
 
   await pressControl("radio", "Late");
   await pressButton("Save");
@@ -98,7 +98,7 @@ test("a late outcome needs an arrival after the planned time", async () => {
 test("a late outcome stores the arrival and the responsible parent", async () => {
   const { database } = await renderWithPastHandover();
   const actualAt = addMinutes(PLANNED_AT, 35).toISOString();
-  await pressButton(/^Differently/);
+  await pressButton(/^Not as planned/);
 
   await pressControl("radio", "Late");
   await pressControl("radio", "Co-parent");

@@ -21,7 +21,7 @@ export function OutcomePrompt({
   return (
     <>
       <Text>{description}</Text>
-      <Columns minColumnWidth={124}>
+      <Columns>
         <Button
           isCompact
           label="As planned"
@@ -31,8 +31,8 @@ export function OutcomePrompt({
         <Button
           isCompact
           variant="outlined"
-          label="Differently"
-          accessibilityLabel={`Differently: ${description}`}
+          label="Not as planned"
+          accessibilityLabel={`Not as planned: ${description}`}
           onPress={() => onOtherOutcome(event)}
         />
       </Columns>

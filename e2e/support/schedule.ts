@@ -28,7 +28,7 @@ export async function fillSchedule(
 /** Opens the outcome form of the latest unanswered event from Home, and leaves it unsaved. */
 export async function fillOutcome(page: Page, outcome: "Late" | "Missed") {
   await page
-    .getByRole("button", { name: /^Differently/ })
+    .getByRole("button", { name: /^Not as planned/ })
     .first()
     .click();
   await page.getByRole("radio", { name: outcome }).click();

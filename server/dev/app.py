@@ -5,7 +5,7 @@ import os
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import speech
+from dev import speech, sync_controls
 from dev.event_bus import InProcessEventBus
 from dev.ice_policy import DirectConnectionPolicy
 from dev.mail import RecordingMailer
@@ -45,4 +45,5 @@ def create_dev_app(runtime: Runtime, mailer: RecordingMailer) -> FastAPI:
         CORSMiddleware, allow_origin_regex=PREVIEW_ORIGIN_PATTERN, allow_methods=["*"], allow_headers=["*"]
     )
     app.add_api_route("/dev/emails", mailer.list_emails, include_in_schema=False)
+    app.include_router(sync_controls.router, include_in_schema=False)
     return app
