@@ -10,6 +10,7 @@ import {
 import { getProfile } from "@/services/api/generated";
 import { SocketClient } from "@/services/api/socketClient";
 import { MessageReceiver } from "@/services/messages/messageReceiver";
+import { MessageSender } from "@/services/messages/messageSender";
 
 import { useAdapters } from "./AdaptersContext";
 import { useIsOnline } from "./ConnectivityContext";
@@ -19,6 +20,7 @@ import { useWorkspace } from "./WorkspaceContext";
 type SocketServices = {
   socket: SocketClient;
   messageReceiver: MessageReceiver;
+  messageSender: MessageSender;
 };
 
 const SocketContext = createContext<SocketServices | null>(null);
@@ -32,11 +34,13 @@ export function SocketProvider({ children }: PropsWithChildren): ReactNode {
     return {
       socket,
       messageReceiver: new MessageReceiver(workspace, socket),
+      messageSender: new MessageSender(workspace, socket),
     };
   });
-  const { socket, messageReceiver } = services;
+  const { socket, messageReceiver, messageSender } = services;
 
   useEffect(() => messageReceiver.start(), [messageReceiver]);
+  useEffect(() => messageSender.start(), [messageSender]);
 
   useEffect(() => {
     if (!isOnline) return;

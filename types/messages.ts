@@ -12,6 +12,9 @@ export type Conversation = typeof conversations.$inferSelect & {
 export type Message = typeof messages.$inferSelect;
 export type PendingMessage = typeof pendingMessages.$inferSelect;
 
+/** Locates a message in its thread. */
+export type MessageAnchor = Pick<Message, "id" | "sentAt" | "sequenceNumber">;
+
 export type MessageDraft = { body: string; file: ImportedFile | null };
 
 export type ConversationSummary = Conversation & {

@@ -64,12 +64,24 @@ export function sendMessagesThroughApi(
   );
 }
 
-export async function openThread(page: Page, peerName = "Daniel Reyes") {
+export async function openThread(page: Page, peerName = "") {
   await openTab(page, "Messages");
-  await pressButton(page, new RegExp(peerName));
+  await page
+    .getByTestId("conversation-card")
+    .filter({ hasText: peerName })
+    .click();
 }
 
 export async function sendMessage(page: Page, body: string) {
   await enterText(page, "Message", body);
   await pressButton(page, "Send");
+}
+
+export async function attachFile(page: Page, name: string, buffer: Buffer) {
+  await pressButton(page, "Attach a file");
+  const fileChooser = page.waitForEvent("filechooser");
+  await pressButton(page, "Choose a file");
+  await (
+    await fileChooser
+  ).setFiles({ name, buffer, mimeType: "application/octet-stream" });
 }

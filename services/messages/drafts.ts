@@ -2,6 +2,7 @@
 import { eq } from "drizzle-orm";
 
 import type { Database } from "@/services/database/database";
+import { getConversation } from "@/services/database/queries/conversations";
 import {
   conversations,
   pendingMessages,
@@ -10,6 +11,16 @@ import { logError } from "@/services/logger";
 import type { Workspace } from "@/services/workspace";
 import type { ImportedFile } from "@/types/files";
 import type { MessageDraft, PendingMessage } from "@/types/messages";
+
+export const EMPTY_DRAFT: MessageDraft = { body: "", file: null };
+
+export function loadDraft(
+  database: Database,
+  conversationId: string,
+): MessageDraft {
+  const { draftBody, draftFile } = getConversation(database, conversationId);
+  return { body: draftBody, file: draftFile };
+}
 
 /** Emits no change, because it runs on each keystroke. */
 export function saveDraft(
@@ -50,7 +61,7 @@ export function enqueueDraft(
         file,
       })
       .run();
-    saveDraft(transaction, conversationId, { body: "", file: null });
+    saveDraft(transaction, conversationId, EMPTY_DRAFT);
   });
   databaseChanges.emit("remote");
 }

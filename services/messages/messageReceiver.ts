@@ -16,9 +16,8 @@ import { fetchHistory } from "./fetchHistory";
 
 /** Keeps the local history equal to the server's: it stores frames that arrive in order, and otherwise fetches. */
 export class MessageReceiver {
+  /** Emits after each fetch, successful or not. */
   readonly fetchCompletions = new Emitter();
-  /** False until one fetch has succeeded, so that an empty list is known to be empty. */
-  hasFetched = false;
   private isFetching = false;
   private isFetchRequested = false;
   private failureCount = 0;
@@ -29,6 +28,10 @@ export class MessageReceiver {
     private readonly workspace: Workspace,
     private readonly socket: SocketClient,
   ) {}
+
+  hasFetchFailed(): boolean {
+    return this.failureCount > 0;
+  }
 
   start(): Unsubscribe {
     this.abortController = new AbortController();
@@ -116,8 +119,6 @@ export class MessageReceiver {
         await fetchHistory(this.workspace, signal);
       }
       this.failureCount = 0;
-      this.hasFetched = true;
-      this.fetchCompletions.emit();
     } catch (error) {
       if (signal.aborted) return;
       if (!(error instanceof AppError)) logError("fetchHistory", error);
@@ -129,6 +130,7 @@ export class MessageReceiver {
       );
     } finally {
       this.isFetching = false;
+      this.fetchCompletions.emit();
     }
   }
 }

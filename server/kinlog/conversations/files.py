@@ -1,11 +1,14 @@
+from collections.abc import Sequence
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import delete, exists, func, select
 from sqlalchemy.orm import Session
 
 from kinlog.core.errors import NotFoundError
 from kinlog.models.conversations import ConversationFile, Message
 
+UNSENT_FILE_LIFETIME = timedelta(days=7)
 IS_FILE_SENT = exists().where(Message.attachment_id == ConversationFile.id)
 
 
@@ -16,3 +19,16 @@ def get_uploaded_file(session: Session, conversation_id: UUID, uploader_id: UUID
     if file is None:
         raise NotFoundError(f"attachment_id={file_id} was not uploaded to conversation_id={conversation_id}")
     return file
+
+
+def sum_uploaded_bytes(session: Session, uploader_id: UUID) -> int:
+    statement = select(func.sum(ConversationFile.size_bytes)).where(ConversationFile.uploader_id == uploader_id)
+    return session.scalar(statement) or 0
+
+
+def delete_unsent_file_rows(session: Session, current_time: datetime) -> Sequence[ConversationFile]:
+    return session.scalars(
+        delete(ConversationFile)
+        .where(ConversationFile.uploaded_at < current_time - UNSENT_FILE_LIFETIME, ~IS_FILE_SENT)
+        .returning(ConversationFile)
+    ).all()

@@ -3,25 +3,28 @@ from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Form, Query, UploadFile
 from sqlalchemy.orm import Session
 
-from kinlog.conversations import events, messages, reads, service
+from kinlog.conversations import events, messages, reads, service, uploads
 from kinlog.conversations.schemas import (
     MAX_SEQUENCE_NUMBER,
     CallSettingUpdate,
+    ConversationFileResponse,
     ConversationResponse,
     MessagePage,
     MessageReadPage,
 )
 from kinlog.core.errors import ConflictError, ErrorCode
 from kinlog.dependencies import CurrentUser, DatabaseSession, RuntimeDependency
+from kinlog.files.service import check_content_length
 from kinlog.models.conversations import Conversation, SystemEvent
 from kinlog.rate_limits.service import RateLimit
 from kinlog.runtime import Runtime
 
 PAGE_SIZE = 500
 CHANGES_PER_USER = RateLimit("conversation_changes_per_user", max_count=30, window=timedelta(hours=1))
+UPLOADS_PER_USER = RateLimit("conversation_uploads_per_user", max_count=60, window=timedelta(minutes=15))
 
 Since = Annotated[int, Query(ge=0, le=MAX_SEQUENCE_NUMBER, description="An exclusive sequence number")]
 
@@ -46,6 +49,24 @@ def list_message_reads(id: UUID, user: CurrentUser, session: DatabaseSession, si
     conversation = service.get_conversation(session, user.id, id)
     rows = reads.list_reads(session, conversation, conversation.get_other_member_id(user.id), since, PAGE_SIZE + 1)
     return MessageReadPage.model_validate({"reads": rows[:PAGE_SIZE], "has_more": len(rows) > PAGE_SIZE})
+
+
+@router.post("/{id}/files")
+def upload_conversation_file(
+    id: UUID,
+    file: UploadFile,
+    user: CurrentUser,
+    session: DatabaseSession,
+    runtime: RuntimeDependency,
+    file_name: Annotated[str, Form(alias="fileName", description="Replaces the file name of the part")] = "",
+) -> ConversationFileResponse:
+    service.check_conversation_open(service.get_conversation(session, user.id, id))
+    check_content_length(file.size or 0)
+    # This commit also returns the database connection before the slow conversion.
+    runtime.rate_limiter.enforce_limit(session, UPLOADS_PER_USER, user.id, runtime.clock.get_current_time())
+    stored_file = uploads.store_upload(runtime, session, user, id, file_name or file.filename or "", file.file)
+    session.commit()
+    return ConversationFileResponse.model_validate(stored_file)
 
 
 @router.post("/{id}/close")

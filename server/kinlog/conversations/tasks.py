@@ -2,7 +2,7 @@ import logging
 from datetime import timedelta
 from uuid import UUID
 
-from kinlog.conversations import notifications
+from kinlog.conversations import files, notifications
 from kinlog.core.errors import UnavailableError
 from kinlog.runtime import Runtime
 from kinlog.task_definitions import PeriodicTask, QueuedTask, TaskDefinition
@@ -27,9 +27,18 @@ def send_unread_emails(runtime: Runtime) -> None:
         send_unread_email(runtime, user_id)
 
 
+def purge_unsent_files(runtime: Runtime) -> None:
+    # The rows go first, because the foreign key is what protects a file that is being sent at this moment.
+    with runtime.session_factory.begin() as session:
+        unsent_files = files.delete_unsent_file_rows(session, runtime.clock.get_current_time())
+    for file in unsent_files:
+        runtime.storage.delete_file(file.storage_key)
+
+
 UNREAD_EMAIL_TASK = QueuedTask("send_unread_email", send_unread_email)
 
 TASKS: list[TaskDefinition] = [
     UNREAD_EMAIL_TASK,
     PeriodicTask("send_unread_emails", send_unread_emails, timedelta(minutes=1)),
+    PeriodicTask("purge_unsent_files", purge_unsent_files, timedelta(hours=1)),
 ]

@@ -7,6 +7,7 @@ import pytest
 
 from kinlog.conversations.messages import UserContent, append_message
 from kinlog.conversations.service import get_conversation
+from kinlog.models.accounts import User
 from tests.conversations.builders import SocketClient, start_conversation
 
 
@@ -53,3 +54,30 @@ def store_message(runtime):
             )
 
     return append_content
+
+
+@pytest.fixture
+def mark_user_erased(runtime):
+    def blank_user_row(client):
+        with runtime.session_factory.begin() as session:
+            user = session.get_one(User, UUID(client.user_id))
+            user.email, user.display_name, user.erased_at = None, "", runtime.clock.get_current_time()
+
+    return blank_user_row
+
+
+@pytest.fixture
+def set_user_email(session_factory):
+    def update_email(client, email):
+        with session_factory.begin() as session:
+            session.get_one(User, UUID(client.user_id)).email = email
+
+    return update_email
+
+
+@pytest.fixture
+def start_other_conversations(create_signed_in_client):
+    """Return a function that gives `client` conversations with `count` new users."""
+    return lambda client, count: [
+        start_conversation(client, create_signed_in_client(f"{uuid4().hex}@example.com")) for _ in range(count)
+    ]

@@ -1,9 +1,13 @@
-import { and, asc, count, eq, gt, inArray, or } from "drizzle-orm";
+import { and, asc, count, eq, gt, inArray, or, type SQL } from "drizzle-orm";
 
 import type { Database } from "@/services/database/database";
 import { conversations, messages } from "@/services/database/schema/messages";
 import type { CallEndReason } from "@/types/api";
-import type { Conversation, ConversationSummary } from "@/types/messages";
+import type {
+  Conversation,
+  ConversationSummary,
+  Message,
+} from "@/types/messages";
 
 import {
   IS_USER_MESSAGE,
@@ -46,7 +50,17 @@ export function getConversation(
   return toConversation(row);
 }
 
-/** Counts the peer's unread texts, files and missed calls. */
+/** Matches the peer's unread texts, files and missed calls. */
+function buildUnreadCondition(conversation: Conversation): SQL | undefined {
+  return and(
+    eq(messages.conversationId, conversation.id),
+    gt(messages.sequenceNumber, conversation.lastReadSequenceNumber),
+    eq(messages.isOwn, false),
+    eq(messages.isOnServer, true),
+    or(IS_USER_MESSAGE, inArray(messages.callEndReason, MISSED_CALL_REASONS)),
+  );
+}
+
 export function countUnreadMessages(
   database: Database,
   conversation: Conversation,
@@ -54,20 +68,22 @@ export function countUnreadMessages(
   const [{ unreadCount }] = database
     .select({ unreadCount: count() })
     .from(messages)
-    .where(
-      and(
-        eq(messages.conversationId, conversation.id),
-        gt(messages.sequenceNumber, conversation.lastReadSequenceNumber),
-        eq(messages.isOwn, false),
-        eq(messages.isOnServer, true),
-        or(
-          IS_USER_MESSAGE,
-          inArray(messages.callEndReason, MISSED_CALL_REASONS),
-        ),
-      ),
-    )
+    .where(buildUnreadCondition(conversation))
     .all();
   return unreadCount;
+}
+
+export function findFirstUnreadMessage(
+  database: Database,
+  conversation: Conversation,
+): Message | undefined {
+  return database
+    .select()
+    .from(messages)
+    .where(buildUnreadCondition(conversation))
+    .orderBy(asc(messages.sequenceNumber))
+    .limit(1)
+    .get();
 }
 
 function getLastActivityTime({

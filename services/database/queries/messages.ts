@@ -17,20 +17,21 @@ import {
   messages,
   pendingMessages,
 } from "@/services/database/schema/messages";
-import type { Message, PendingMessage } from "@/types/messages";
+import type { Message, MessageAnchor, PendingMessage } from "@/types/messages";
 
 /** Excludes call logs and system entries. */
 export const IS_USER_MESSAGE = inArray(messages.type, ["text", "file"]);
 
 export type ThreadRange = {
-  /** The last of the earlier messages. Without it, the range ends at the newest message. */
-  anchor?: Pick<Message, "id" | "sentAt" | "sequenceNumber">;
+  /** The last of the earlier messages. With null, the range starts at the oldest message. */
+  anchor: MessageAnchor | null;
   earlierCount: number;
   laterCount: number;
 };
 
 type ThreadPage = {
-  messages: Message[];
+  earlierMessages: Message[];
+  laterMessages: Message[];
   hasEarlier: boolean;
   hasLater: boolean;
 };
@@ -68,27 +69,25 @@ export function readThreadPage(
   const sortKey = sql`(${messages.sentAt}, ${messages.sequenceNumber})`;
   const anchorKey =
     anchor && sql`(${Date.parse(anchor.sentAt)}, ${anchor.sequenceNumber})`;
-  const earlier = selectMessages(
-    database,
-    conversationId,
-    desc,
-    earlierCount + 1,
-    anchorKey && sql`${sortKey} <= ${anchorKey}`,
-  );
-  const later = anchorKey
+  const earlier = anchorKey
     ? selectMessages(
         database,
         conversationId,
-        asc,
-        laterCount + 1,
-        sql`${sortKey} > ${anchorKey}`,
+        desc,
+        earlierCount + 1,
+        sql`${sortKey} <= ${anchorKey}`,
       )
     : [];
+  const later = selectMessages(
+    database,
+    conversationId,
+    asc,
+    laterCount + 1,
+    anchorKey ? sql`${sortKey} > ${anchorKey}` : undefined,
+  );
   return {
-    messages: [
-      ...earlier.slice(0, earlierCount).reverse(),
-      ...later.slice(0, laterCount),
-    ],
+    earlierMessages: earlier.slice(0, earlierCount).reverse(),
+    laterMessages: later.slice(0, laterCount),
     hasEarlier: earlier.length > earlierCount,
     hasLater: later.length > laterCount,
   };

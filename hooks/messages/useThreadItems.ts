@@ -1,0 +1,98 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { useWorkspace } from "@/context/WorkspaceContext";
+import {
+  buildThreadItems,
+  type ThreadItem,
+} from "@/domain/messages/threadItems";
+import { useLocalQuery } from "@/hooks/data/useLocalQuery";
+import { findFirstUnreadMessage } from "@/services/database/queries/conversations";
+import {
+  findLastMessage,
+  listPendingMessages,
+  readThreadPage,
+  type ThreadRange,
+} from "@/services/database/queries/messages";
+import type { Conversation, MessageAnchor } from "@/types/messages";
+
+const PAGE_SIZE = 50;
+
+type LoadedThread = {
+  items: ThreadItem[];
+  /** Changes when the list must start again at `anchorIndex`. */
+  listKey: number;
+  anchorIndex: number | undefined;
+  laterCount: number;
+  hasEarlier: boolean;
+  hasLater: boolean;
+};
+
+export type ThreadItems = {
+  query: UseQueryResult<LoadedThread>;
+  loadEarlierPage: () => void;
+  loadLaterPage: () => void;
+  loadLatestPage: () => void;
+};
+
+function createRange(anchor: MessageAnchor | null): ThreadRange {
+  return { anchor, earlierCount: PAGE_SIZE, laterCount: PAGE_SIZE };
+}
+
+/** Loads a page on each side of one message, so that opening a thread costs the same at any length. */
+export function useThreadItems(
+  conversation: Conversation,
+  initialAnchor: MessageAnchor | undefined,
+): ThreadItems {
+  const { database } = useWorkspace();
+  const [listKey, setListKey] = useState(0);
+  const [range, setRange] = useState(() =>
+    createRange(
+      initialAnchor ??
+        findFirstUnreadMessage(database, conversation) ??
+        findLastMessage(database, conversation.id),
+    ),
+  );
+  const query = useLocalQuery(
+    ["thread", conversation.id, range, listKey],
+    () => {
+      const { earlierMessages, laterMessages, hasEarlier, hasLater } =
+        readThreadPage(database, conversation.id, range);
+      const pendingMessages = hasLater
+        ? []
+        : listPendingMessages(database, conversation.id);
+      return {
+        items: buildThreadItems(
+          [...earlierMessages, ...laterMessages],
+          pendingMessages,
+        ),
+        listKey,
+        anchorIndex:
+          earlierMessages.length > 1 ? earlierMessages.length - 1 : undefined,
+        laterCount: laterMessages.length,
+        hasEarlier,
+        hasLater,
+      };
+    },
+  );
+
+  return {
+    query,
+    loadEarlierPage() {
+      if (query.data?.hasEarlier)
+        setRange((current) => ({
+          ...current,
+          earlierCount: current.earlierCount + PAGE_SIZE,
+        }));
+    },
+    loadLaterPage: () =>
+      setRange((current) => ({
+        ...current,
+        laterCount: (query.data?.laterCount ?? 0) + PAGE_SIZE,
+      })),
+    loadLatestPage() {
+      setRange(createRange(findLastMessage(database, conversation.id)));
+      setListKey(listKey + 1);
+    },
+  };
+}

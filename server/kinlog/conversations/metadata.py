@@ -1,0 +1,119 @@
+"""Copies an upload without the metadata that can hold a location. A photo or video that fails is rejected."""
+
+import shutil
+from pathlib import Path
+
+import av
+import filetype
+from PIL import Image, ImageOps, ImageSequence
+from pillow_heif import is_supported as is_heif
+from pillow_heif import register_heif_opener
+
+from kinlog.core.errors import ErrorCode, InvalidRequestError
+
+HEADER_BYTE_COUNT = 8192
+IMAGE_FORMATS = ["JPEG", "PNG", "HEIF", "AVIF", "WEBP", "GIF", "TIFF"]
+ANIMATED_FORMATS = {"GIF", "PNG", "WEBP"}
+MAX_PIXEL_COUNT = 80_000_000
+JPEG_QUALITY = 92
+# The types of the first box of an MP4, QuickTime or HEIF file. `filetype` knows only some of their brands.
+ISO_MEDIA_BOX_TYPES = {b"ftyp", b"moov", b"mdat", b"wide", b"free"}
+# The demuxer is explicit, because FFmpeg's probe also accepts playlists that refer to other files and URLs.
+DEMUXER_AND_MUXER_BY_MIME = {
+    "video/mp4": ("mov", "mp4"),
+    "video/x-m4v": ("mov", "mp4"),
+    "video/quicktime": ("mov", "mov"),
+    "video/3gpp": ("mov", "3gp"),
+    "video/webm": ("matroska", "webm"),
+    "video/x-matroska": ("matroska", "matroska"),
+    "video/x-msvideo": ("avi", "avi"),
+    # Apple's Voice Memos stores the street name as the title.
+    "audio/mp4": ("mov", "ipod"),
+}
+
+register_heif_opener()
+
+
+def copy_without_metadata(source_path: Path, output_path: Path) -> str:
+    """Return the media type of the copy. The type comes from the content, never from the name."""
+    mime = detect_mime(source_path)
+    try:
+        # BMP has no metadata.
+        if mime.startswith("image/") and mime != "image/bmp":
+            return reencode_image(source_path, output_path)
+        if mime.startswith("video/") or mime in DEMUXER_AND_MUXER_BY_MIME:
+            remux_media(source_path, output_path, *DEMUXER_AND_MUXER_BY_MIME[mime])
+            return mime
+    except Exception as error:
+        # Decoders raise many exception types on damaged input. An operating system error is not the file's fault.
+        if type(error) is OSError and error.errno:
+            raise
+        raise InvalidRequestError(
+            ErrorCode.FILE_UNREADABLE, f"metadata removal for mime={mime} failed with {type(error).__name__}"
+        ) from None
+    shutil.copyfile(source_path, output_path)
+    return mime
+
+
+def detect_mime(path: Path) -> str:
+    with path.open("rb") as file:
+        header = file.read(HEADER_BYTE_COUNT)
+    # `filetype` reports a 3GP file with a compatible MP4 brand as MP4, whose muxer rejects its codecs.
+    if header[4:11] == b"ftyp3gp":
+        return "video/3gpp"
+    if mime := filetype.guess_mime(header):
+        return str(mime)
+    if b"\0" not in header:
+        return "text/plain"
+    if header[4:8] in ISO_MEDIA_BOX_TYPES:
+        return "image/heif" if is_heif(header) else "video/mp4"
+    return "application/octet-stream"
+
+
+def reencode_image(source_path: Path, output_path: Path) -> str:
+    """Keep only the upright pixels and the colour profile, which also drops a motion photo's appended video."""
+    with Image.open(source_path, formats=IMAGE_FORMATS) as image:
+        frame_count = getattr(image, "n_frames", 1) if image.format in ANIMATED_FORMATS else 1
+        if image.width * image.height * frame_count > MAX_PIXEL_COUNT:
+            raise Image.DecompressionBombError(f"image exceeds max_pixel_count={MAX_PIXEL_COUNT}")
+        if frame_count > 1:
+            write_animation(image, output_path)
+            return "image/gif"
+        upright_image = ImageOps.exif_transpose(image)
+
+    upright_image.info = {key: image.info[key] for key in ("icc_profile", "transparency") if key in image.info}
+    if image.format == "PNG" or upright_image.mode not in ("RGB", "L", "CMYK"):
+        upright_image.save(output_path, "PNG")
+        return "image/png"
+    upright_image.save(output_path, "JPEG", quality=JPEG_QUALITY, icc_profile=image.info.get("icc_profile"))
+    return "image/jpeg"
+
+
+def write_animation(image: Image.Image, output_path: Path) -> None:
+    frames = [frame.convert("RGBA") for frame in ImageSequence.Iterator(image)]
+    for frame in frames:
+        frame.info = {"duration": frame.info.get("duration", 0)}
+    frames[0].save(output_path, "GIF", append_images=frames[1:], loop=0, disposal=2)
+
+
+def remux_media(source_path: Path, output_path: Path, demuxer_name: str, muxer_name: str) -> None:
+    """Copy the audio and video packets and the rotation. Tags, cover images and data tracks are left behind."""
+    with (
+        av.open(source_path, format=demuxer_name) as source,
+        av.open(output_path, "w", format=muxer_name) as output,
+    ):
+        streams = [
+            stream
+            for stream in (*source.streams.video, *source.streams.audio)
+            # An iPhone's spatial audio track has no codec in FFmpeg, and accompanies a stereo track.
+            if stream.codec_context and not stream.disposition & av.stream.Disposition.attached_pic
+        ]
+        if not streams:
+            raise ValueError("file has no audio or video stream")
+        output_streams = {stream.index: output.add_stream_from_template(stream, opaque=True) for stream in streams}
+        output.start_encoding()
+        for packet in source.demux(streams):
+            # demux() ends each stream with an empty packet.
+            if packet.size:
+                packet.stream = output_streams[packet.stream.index]
+                output.mux(packet)

@@ -1,0 +1,54 @@
+import shutil
+from threading import BoundedSemaphore
+from typing import BinaryIO
+from uuid import UUID, uuid4
+
+from sqlalchemy.orm import Session
+
+from kinlog.adapters.storage import compute_file_digest
+from kinlog.auth.sessions import AuthenticatedUser
+from kinlog.conversations.files import sum_uploaded_bytes
+from kinlog.conversations.metadata import copy_without_metadata
+from kinlog.exports.file_names import add_content_extension, sanitize_file_name
+from kinlog.files.quota import check_storage_quota
+from kinlog.files.service import check_content_length
+from kinlog.models.conversations import ConversationFile
+from kinlog.runtime import Runtime
+
+# Decoding one large photo takes hundreds of megabytes.
+CONVERSION_SEMAPHORE = BoundedSemaphore(2)
+
+
+def store_upload(
+    runtime: Runtime,
+    session: Session,
+    user: AuthenticatedUser,
+    conversation_id: UUID,
+    file_name: str,
+    content: BinaryIO,
+) -> ConversationFile:
+    """Store the copy without metadata and discard the original. The caller commits."""
+    storage = runtime.storage
+    with storage.reserve_temporary_path() as source_path, storage.reserve_temporary_path() as output_path:
+        with source_path.open("wb") as source_file:
+            shutil.copyfileobj(content, source_file)
+        with CONVERSION_SEMAPHORE:
+            mime = copy_without_metadata(source_path, output_path)
+        digest = compute_file_digest(output_path)
+        check_content_length(digest.size_bytes)
+        conversation_bytes = sum_uploaded_bytes(session, user.id) + digest.size_bytes
+        check_storage_quota(session, runtime.settings, user.workspace_id, conversation_bytes)
+
+        file = ConversationFile(
+            id=uuid4(),
+            conversation_id=conversation_id,
+            uploader_id=user.id,
+            file_name=add_content_extension(sanitize_file_name(file_name), mime),
+            mime=mime,
+            size_bytes=digest.size_bytes,
+            sha256=digest.sha256,
+            uploaded_at=runtime.clock.get_current_time(),
+        )
+        storage.commit_file(output_path, file.storage_key)
+    session.add(file)
+    return file
