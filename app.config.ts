@@ -2,6 +2,11 @@ import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
 
+// Expo CLI evaluates this file with NODE_ENV=production for every release bundle.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (process.env.NODE_ENV === "production" && !apiUrl?.startsWith("https://"))
+  throw new Error(`EXPO_PUBLIC_API_URL=${apiUrl} must start with https://`);
+
 const cameraPermission =
   "Kinlog uses the camera when you take a photo or video, or join a video call.";
 const microphonePermission =
@@ -16,10 +21,26 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: "app.kinlog.mobile" },
+  ios: {
+    bundleIdentifier: "app.kinlog.mobile",
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
+      // Keeps a call connected while the app is in the background.
+      UIBackgroundModes: ["audio"],
+    },
+  },
   android: {
     package: "app.kinlog.mobile",
     allowBackup: false,
+    // Libraries declare these, and the app does not use them. See docs/security.md for the rest.
+    blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.READ_MEDIA_IMAGES",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
     adaptiveIcon: {
       backgroundColor: "#256A99",
       foregroundImage: "./assets/adaptive-icon.png",
@@ -51,6 +72,10 @@ const config: ExpoConfig = {
         microphonePermission,
       },
     ],
+    [
+      "expo-camera",
+      { cameraPermission, microphonePermission, barcodeScannerEnabled: false },
+    ],
     ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
     [
       "expo-location",
@@ -59,6 +84,7 @@ const config: ExpoConfig = {
           "Kinlog fills in an incident's location when you ask it to.",
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
       },
     ],
     [

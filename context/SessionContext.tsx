@@ -1,15 +1,27 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { createContext, type PropsWithChildren, type ReactNode } from "react";
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+} from "react";
 
 import { QueryContent } from "@/components/QueryContent";
+import { logError } from "@/services/logger";
 import {
-  clearSession,
+  eraseLocalData,
+  reconcileEndedSessions,
+  storeSignOut,
+  storeSuspension,
+} from "@/services/session/endedSessions";
+import {
   loadSession,
   saveSession,
   type Session,
 } from "@/services/session/storedSession";
 
 import { useAdapters } from "./AdaptersContext";
+import { useIsOnline } from "./ConnectivityContext";
 import { useRequiredContext } from "./useRequiredContext";
 
 const SESSION_QUERY_KEY = ["session"];
@@ -20,8 +32,8 @@ type SessionState = {
   storeSession: (session: Session) => Promise<void>;
   /** Returns to sign-in and keeps the user's local records. */
   suspendSession: () => Promise<void>;
-  /** Returns to sign-in and deletes the user's local records and files. */
-  eraseLocalData: (userId: string) => Promise<void>;
+  /** Returns to sign-in and deletes the user's local records and files. Works offline. */
+  signOut: () => Promise<void>;
 };
 
 const SessionContext = createContext<SessionState | null>(null);
@@ -29,11 +41,26 @@ const SessionContext = createContext<SessionState | null>(null);
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const adapters = useAdapters();
   const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
   const sessionQuery = useQuery({
     queryKey: SESSION_QUERY_KEY,
     queryFn: () => loadSession(adapters),
     staleTime: Infinity,
   });
+  const token = sessionQuery.data?.token;
+
+  useEffect(() => {
+    if (!isOnline) return;
+    reconcileEndedSessions(adapters).catch((error) =>
+      logError("reconcileEndedSessions", error),
+    );
+  }, [adapters, isOnline, token]);
+
+  /** Returns null if this render's session has ended, so that a late 401 cannot end the next one. */
+  function findActiveSession(): Session | null {
+    const session = queryClient.getQueryData<Session | null>(SESSION_QUERY_KEY);
+    return session && session.token === token ? session : null;
+  }
 
   async function storeSession(session: Session): Promise<void> {
     await saveSession(adapters, session);
@@ -41,21 +68,25 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   }
 
   async function suspendSession(): Promise<void> {
+    const session = findActiveSession();
+    if (!session) return;
     queryClient.setQueryData(SESSION_QUERY_KEY, null);
-    await clearSession(adapters);
+    await storeSuspension(adapters, session);
   }
 
-  async function eraseLocalData(userId: string): Promise<void> {
-    await suspendSession();
-    await adapters.databases.deleteDatabase(userId);
-    await adapters.openFileStore(userId).deleteAllFiles();
+  async function signOut(): Promise<void> {
+    const session = findActiveSession();
+    if (!session) return;
+    await storeSignOut(adapters, session);
+    queryClient.setQueryData(SESSION_QUERY_KEY, null);
+    await eraseLocalData(adapters, session.user.id);
   }
 
   return (
     <QueryContent query={sessionQuery}>
       {(session) => (
         <SessionContext
-          value={{ session, storeSession, suspendSession, eraseLocalData }}
+          value={{ session, storeSession, suspendSession, signOut }}
         >
           {children}
         </SessionContext>

@@ -11,6 +11,7 @@ import { LoadingState } from "@/components/LoadingState";
 import { createApiClient } from "@/services/api/client";
 import type { AppError } from "@/services/api/errors";
 import { openWorkspace } from "@/services/session/openWorkspace";
+import { showErrorToast } from "@/services/toasts";
 import type { Workspace } from "@/services/workspace";
 
 import { useAdapters } from "./AdaptersContext";
@@ -26,12 +27,12 @@ export function WorkspaceProvider({ children }: PropsWithChildren): ReactNode {
   const adapters = useAdapters();
   const queryClient = useQueryClient();
   const { token, user } = useSession();
-  const { suspendSession, eraseLocalData } = useSessionState();
+  const { suspendSession, signOut } = useSessionState();
 
   function handleUnauthenticated(error: AppError): void {
-    void (error.code === "account_erased"
-      ? eraseLocalData(user.id)
-      : suspendSession());
+    const endSession =
+      error.code === "account_erased" ? signOut : suspendSession;
+    endSession().catch(showErrorToast);
   }
 
   const {

@@ -44,7 +44,11 @@ export function AppLockGate({
       </View>
       {isLocked && <LockScreen />}
       {overlay}
-      {!isForeground && <PrivacyCover />}
+      {!isForeground && (
+        <View style={[StyleSheet.absoluteFill, styles.topLayer]}>
+          <PrivacyCover />
+        </View>
+      )}
     </>
   );
 }
@@ -52,5 +56,6 @@ export function AppLockGate({
 const styles = StyleSheet.create({
   content: { flex: 1 },
   hidden: { opacity: 0, pointerEvents: "none" },
+  topLayer: { zIndex: 100 },
   text: { textAlign: "center" },
 });

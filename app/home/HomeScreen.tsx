@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { AppLockOffer } from "@/app/account/AppLockOffer";
 import { HomeEventSections } from "@/app/calendar/HomeEventSections";
 import { PendingRecordingNotice } from "@/app/voice/PendingRecordingNotice";
 import { IconBadge } from "@/components/Badge";
@@ -82,6 +83,7 @@ export function HomeScreen(): ReactNode {
                 onPress={home.handleInsightsPress}
               />
             </Columns>
+            <AppLockOffer />
             {summary.isNewWorkspace && (
               <FamilyPrompt
                 hasChildren={summary.hasChildren}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { AccountSections } from "@/app/account/AccountSections";
 import { Avatar } from "@/components/family/Avatar";
 import { RecordCard } from "@/components/family/RecordCard";
 import { Icon } from "@/components/Icon";
@@ -51,6 +52,7 @@ export function SettingsScreen(): ReactNode {
             onChange={settings.handleEmailNotificationsChange}
           />
         </Section>
+        <AccountSections />
         <LegalNotice />
         <Text variant="caption" color="textSecondary" style={styles.version}>
           Version {settings.appVersion}

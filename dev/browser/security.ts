@@ -8,6 +8,7 @@ export const browserSecurityAdapter: SecurityAdapter = {
       ? "authenticated"
       : "rejected",
   protectAppSwitcher: async () => {},
+  clearCaches: async () => {},
   subscribeToForeground(listener) {
     const reportState = (): void => listener(!document.hidden);
     document.addEventListener("visibilitychange", reportState);

@@ -9,6 +9,7 @@ export function createFakeSecurityAdapter(): SecurityAdapter & {
   return {
     authenticateUser: async () => "authenticated",
     protectAppSwitcher: async () => {},
+    clearCaches: async () => {},
     subscribeToForeground(listener) {
       listener(isCurrentlyForeground);
       return foregroundChanges.subscribe(listener);

@@ -1,81 +1,25 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
-import { type Control, useForm } from "react-hook-form";
-import { toast } from "sonner-native";
-import { z } from "zod";
-
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSessionState } from "@/context/SessionContext";
-import { emailCodeSchema, emailSchema } from "@/domain/fieldSchemas";
 import { createApiClient } from "@/services/api/client";
-import { getErrorMessage } from "@/services/api/errorMessages";
 import { requestCode, verifyCode } from "@/services/api/generated";
+import { findSuspendedToken } from "@/services/session/storedSession";
 
-type SignInState = {
-  /** The address that the code went to, or null on the email step. */
-  codeRecipient: string | null;
-  emailControl: Control<{ email: string }>;
-  codeControl: Control<{ code: string }>;
-  isRequestingCode: boolean;
-  isVerifyingCode: boolean;
-  handleEmailSubmit: () => void;
-  handleCodeSubmit: () => void;
-  handleEmailChange: () => void;
-};
+import {
+  type EmailVerification,
+  useEmailVerification,
+} from "./useEmailVerification";
 
-export function useSignIn(): SignInState {
-  const { server, system } = useAdapters();
+export function useSignIn(): EmailVerification {
+  const adapters = useAdapters();
   const { storeSession } = useSessionState();
-  const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
-  const emailForm = useForm({
-    resolver: zodResolver(z.object({ email: emailSchema })),
-    defaultValues: { email: "" },
-  });
-  const codeForm = useForm({
-    resolver: zodResolver(z.object({ code: emailCodeSchema })),
-    defaultValues: { code: "" },
-  });
-
-  const codeRequest = useMutation({
-    mutationFn: (email: string) =>
-      requestCode({ client: createApiClient(server), body: { email } }),
-    onSuccess(_response, email) {
-      if (codeRecipient) toast.success("We sent you a new code.");
-      codeForm.reset();
-      setCodeRecipient(email);
-    },
-    onError(error) {
-      const fieldError = { message: getErrorMessage(error) };
-      if (codeRecipient) codeForm.setError("code", fieldError);
-      else emailForm.setError("email", fieldError);
+  const client = createApiClient(adapters.server);
+  return useEmailVerification({
+    sendCode: (email) => requestCode({ client, body: { email } }),
+    async submitCode({ email, code }) {
+      const { deviceName } = adapters.system;
+      const previousToken = await findSuspendedToken(adapters, email);
+      const body = { email, code, deviceName, previousToken };
+      await storeSession((await verifyCode({ client, body })).data);
     },
   });
-
-  const verification = useMutation({
-    async mutationFn(credentials: { email: string; code: string }) {
-      const { data } = await verifyCode({
-        client: createApiClient(server),
-        body: { ...credentials, deviceName: system.deviceName },
-      });
-      await storeSession(data);
-    },
-    onError: (error) =>
-      codeForm.setError("code", { message: getErrorMessage(error) }),
-  });
-
-  return {
-    codeRecipient,
-    emailControl: emailForm.control,
-    codeControl: codeForm.control,
-    isRequestingCode: codeRequest.isPending,
-    isVerifyingCode: verification.isPending,
-    handleEmailSubmit: emailForm.handleSubmit(({ email }) =>
-      codeRequest.mutate(email),
-    ),
-    handleCodeSubmit: codeForm.handleSubmit(({ code }) => {
-      if (codeRecipient) verification.mutate({ email: codeRecipient, code });
-    }),
-    handleEmailChange: () => setCodeRecipient(null),
-  };
 }

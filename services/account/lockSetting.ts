@@ -22,3 +22,10 @@ export function saveLockSetting(
 ): Promise<void> {
   return keychain.setItem(getSettingKey(userId), setting);
 }
+
+export function deleteLockSetting(
+  keychain: KeyValueStore,
+  userId: string,
+): Promise<void> {
+  return keychain.removeItem(getSettingKey(userId));
+}

@@ -1,10 +1,14 @@
 import { randomUUID } from "expo-crypto";
+import { Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import { authenticateAsync } from "expo-local-authentication";
 import {
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
 } from "expo-screen-capture";
 import { AppState, Platform } from "react-native";
+
+import { logError } from "@/services/logger";
 
 import type { SecurityAdapter } from "./types";
 
@@ -27,6 +31,17 @@ export const nativeSecurityAdapter: SecurityAdapter = {
       return enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
     // The library ignores a repeated key, but a recreated activity needs FLAG_SECURE again.
     return preventScreenCaptureAsync(randomUUID());
+  },
+  async clearCaches() {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    for (const entry of Paths.cache.list()) {
+      try {
+        entry.delete();
+      } catch (error) {
+        // The OS owns some entries, and one of them must not leave the rest undeleted.
+        logError("clearCaches", error);
+      }
+    }
   },
   subscribeToForeground(listener) {
     listener(AppState.currentState === "active");

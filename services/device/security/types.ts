@@ -9,6 +9,8 @@ export type SecurityAdapter = {
   authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
   /** Keeps the app's content out of the snapshot that the app switcher shows. */
   protectAppSwitcher(): Promise<void>;
+  /** Deletes the copies that pickers and image views leave outside the user's file store. */
+  clearCaches(): Promise<void>;
   /** Calls `listener` with the current state, then on each change. */
   subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
 };
