@@ -1,8 +1,7 @@
-import { useEffect, useRef, useState } from "react";
+import { useQuery } from "@tanstack/react-query";
 
 import { useAdapters } from "@/context/AdaptersContext";
 import { useIsContentVisible } from "@/context/AppLockContext";
-import { showErrorToast } from "@/services/toasts";
 
 export type MicrophonePermission = "unknown" | "granted" | "denied";
 
@@ -10,19 +9,16 @@ export type MicrophonePermission = "unknown" | "granted" | "denied";
 export function useMicrophonePermission(): MicrophonePermission {
   const { recorder } = useAdapters();
   const isContentVisible = useIsContentVisible();
-  const [permission, setPermission] = useState<MicrophonePermission>("unknown");
-  const hasPromptedRef = useRef(false);
-
-  useEffect(() => {
-    if (!isContentVisible) return;
-    const permissionCheck = hasPromptedRef.current
-      ? recorder.hasPermission()
-      : recorder.requestPermission();
-    hasPromptedRef.current = true;
-    permissionCheck
-      .then((isGranted) => setPermission(isGranted ? "granted" : "denied"))
-      .catch(showErrorToast);
-  }, [recorder, isContentVisible]);
-
-  return permission;
+  const { data: isGranted, isPending } = useQuery({
+    queryKey: ["microphonePermission"],
+    queryFn({ client, queryKey }) {
+      const hasPrompted = client.getQueryData(queryKey) !== undefined;
+      return hasPrompted
+        ? recorder.hasPermission()
+        : recorder.requestPermission();
+    },
+    enabled: isContentVisible,
+  });
+  if (isPending) return "unknown";
+  return isGranted ? "granted" : "denied";
 }

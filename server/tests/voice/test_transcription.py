@@ -4,10 +4,10 @@ import numpy as np
 import pytest
 from moonshine_voice import MoonshineError, get_model_path
 
+from dev.sample_audio import SPEECH_PATH, create_silence, encode_audio
 from kinlog.adapters.speech import MAX_CHUNK_SAMPLE_COUNT, SAMPLE_RATE_HZ, MoonshineRecognizer, split_at_pauses
 from kinlog.core.errors import ApiError
 from kinlog.voice.transcription import decode_audio, transcribe_file
-from tests.voice.builders import SPEECH_PATH, create_silence, encode_audio
 
 EXPECTED_TRANSCRIPT = (
     "yesterday at four in the afternoon daniel was supposed to pick up olivia for the weekend we waited at the library "
@@ -36,7 +36,7 @@ def split_words(text):
 
 
 def remove_pauses(samples):
-    frame_sample_count = SAMPLE_RATE_HZ // 50
+    frame_sample_count = SAMPLE_RATE_HZ // 10
     frames = np.array_split(samples, len(samples) // frame_sample_count)
     return np.concatenate([frame for frame in frames if np.abs(frame).max() > 0.01])
 

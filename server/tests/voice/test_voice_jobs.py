@@ -3,12 +3,12 @@ from unittest.mock import Mock
 
 import pytest
 
+from dev.sample_audio import create_silence, encode_audio
 from dev.speech import FixedRecognizer
 from kinlog.models.attachments import MAX_FILE_SIZE_BYTES
 from kinlog.voice import service, tasks
 from kinlog.voice.router import VOICE_JOBS_PER_USER
 from tests.sync.builders import create_record, delete_record
-from tests.voice.builders import create_silence, encode_audio
 
 TRANSCRIPT = "Yesterday at four in the afternoon Daniel did not show up for Olivia."
 AUDIO_CONTENT = encode_audio(create_silence(1))

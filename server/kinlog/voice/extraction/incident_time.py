@@ -39,7 +39,10 @@ CONSEQUENCE_PREFIX = (
 )
 END_PREFIX = rf"\b(?:till|til|until|gave up at|went home at|left at) {HEDGE}"
 CURRENT_PREFIX = rf"\b(?:it's|it is) (?:now |already )?{HEDGE}"
-EXCLUDED_PREFIX = rf"{FUTURE_CONTEXT}|\b(?:tomorrow|next (?:week|time|\w+day)) {CLAUSE_WORDS}|\b(?:not|not at|(?:opens|closes|shuts) at) "
+EXCLUDED_PREFIX = (
+    rf"{FUTURE_CONTEXT}|\b(?:tomorrow|next (?:week|time|\w+day)) {CLAUSE_WORDS}"
+    r"|\b(?:not|not at|(?:opens|closes|shuts) at) "
+)
 NOT_ARRIVED_SUFFIX = r"(?: now)?,? (?:[\w']+ ){0,3}still\b"
 UNCERTAIN_SUFFIX = r",? or (?:maybe )?(?:half )?\d"
 

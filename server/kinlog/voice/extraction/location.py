@@ -7,28 +7,35 @@ from functools import cache
 from kinlog.voice.extraction.date_expressions import MONTH, WEEKDAY
 from kinlog.voice.extraction.mentions import CLAUSE_WORDS, FUTURE_CONTEXT, Mention, apply_corrections, remove_overlaps
 from kinlog.voice.extraction.names import NameMention
+from kinlog.voice.extraction.number_words import CARDINALS
 from kinlog.voice.extraction.transcript import Transcript
 from kinlog.voice.extraction.vocabulary import build_word_pattern, is_common_word
 
 MAX_LOCATION_LENGTH = 100
 
 DETERMINER = r"(?:(?:the|an?|my|his|her|their|our) )"
-POSITION = r"\b(?:at|in|outside|outside of|inside|behind|near|down|round|front of) "
+POSITION = (
+    r"\b(?:at|in|outside|outside of|inside|behind|near|down|round|around|front of|(?:waited|waiting|stood|met) by) "
+)
 PHRASE_START = rf"{POSITION}|\b(?:on|to|into|from|sorry|no|mean|actually|was),? "
 ROAD_NUMBER = r"(?:(?:route|highway|interstate|i) \d{1,3}|the [am]\d{1,4})\b"
-PROPER_NAME = r"(?:St\.? )?[A-Z][\w&-]+(?:'s)?(?: (?!\w+day\b)[A-Z][\w&-]+(?:'s)?){0,3}"
+PROPER_NAME = r"(?:St\.? )?[A-Z][\w&-]+(?:'s?)?(?: (?!\w+day\b)[A-Z][\w&-]+(?:'s?)?){0,3}"
 RELATIVE = (
     r"ex|dad|daddy|father|mum|mummy|mom|mother|sister|brother|friend|mate|neighbou?r|(?:girl|boy)friend|gran\w*|nan\w*"
 )
 STREET = r"(?:street|road|avenue|lane|drive|boulevard|highway|parade|way)"
-SURFACE = rf"(?:{STREET}|beach|playground|doorstep|porch|oval|field|pitch|bypass|interstate|\d)"
+SURFACE = rf"(?:{STREET}|beach|playground|doorstep|porch|oval|field|pitch|bypass|freeway|pier|platform|trail|farm|interstate|\d)"
 TRANSFER = r"\b(?:pick\w*|collect\w*|fetch\w*|get|getting)"
-MOTION = r"\b(?:took|taken|went|came|drove|rushed|got|brought|walked|turned up|showed up|pulled|been|dropped)"
+MOTION = (
+    r"\b(?:took|taken|went|came|come|drove|rushed|got|get|brought|walked"
+ r"|(?:turn|show|rock)\w* up|pulled|been|late)")
+)
 # A plan, an excuse, or the place where someone or something else was.
 EXCLUDED_PREFIX = (
     rf"{FUTURE_CONTEXT}|\b(?:tomorrow|next time|usually|normally|if|instead of) {CLAUSE_WORDS}"
     r"|\b(?:(?:left|forgot) (?:it|(?:his|her|the) (?!alone|kids|children|baby)\w+)|(?:got|was|been) left|kept \w+"
-    r"|going on|things|not|stuck|held up|lives?|works?|job|late|behind|well|a go|another go"
+    r"|going on|things|not|stuck|held up|lives?|works?|job|behind|well|a go|another go"
+    r"|doing \w+|struggling|trouble|problems|behaviou?r|friends|(?:is|are) still"
     r"|(?:yell|shout|scream|talk|speak|look|laugh)\w*|swore|spoke|angry|mad"
     r"|(?:said|says|reckons|claims?|claimed|out|apparently)"
     r" s?he(?: was|'s|'d been)(?: still)?) \w+ "
@@ -45,7 +52,9 @@ IDIOM_PATTERN = re.compile(r"(?:(?:the|a) (?:\w+ )?)?place|an? emergency|the (?:
 
 @cache
 def compile_place_pattern() -> re.Pattern[str]:
-    modifier = rf"(?:(?!{build_word_pattern('function_words')} )(?:st\.|dr\.|[\w'&]+) )"
+    # Without punctuation, these words are the only sign that a new clause has begun.
+    non_modifier = "|".join([build_word_pattern("function_words"), build_word_pattern("verbs"), WEEKDAY, *CARDINALS])
+    modifier = rf"(?:(?!(?:{non_modifier}) )(?:st\.|dr\.|[\w'&]+) )"
     return re.compile(
         rf"(?<![\w'])(?=({DETERMINER}?{modifier}{{0,4}}{build_word_pattern('place_nouns')}(?:'s)?)(?![\w'])"
         rf"(?! {build_word_pattern('compound_nouns')}s?\b))"
@@ -92,7 +101,7 @@ def find_residence_spans(transcript: Transcript, name_ends: set[int]) -> Iterato
 def find_proper_name_spans(transcript: Transcript, name_ends: set[int]) -> Iterator[tuple[int, int]]:
     if not transcript.has_capitalization:
         return
-    pattern = rf"\b(?:[Aa]t|[Ii]n|[Oo]utside|to) ((?:the )?{PROPER_NAME})(?![\w'])"
+    pattern = rf"\b(?:[Aa]t|[Ii]n|[Oo]utside|to|from) ((?:the )?{PROPER_NAME})(?![\w'])"
     for match in re.finditer(pattern, transcript.cased_text):
         if is_place_name(match, name_ends):
             yield match.span(1)

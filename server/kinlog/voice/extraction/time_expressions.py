@@ -34,8 +34,9 @@ QUANTITY_SUFFIX = (
     rf"|messages|calls|emails|voicemails|visits|people|things?|stage|beers|drinks|{MONTH})\b)"
 )
 QUANTITY_PREFIX = (
-    rf"[$£€]|\b(?:{MONTH}|(?:paid|pays?|owes?|owed|sent|costs?)(?: me)?|fever|temperature|temp|hundred and|severity|level"
-    r"|year|grade|age|aged|number|room|route|highway|(?:hundred|dollars|pounds|quid) instead)(?: of| was| is)? "
+    rf"[$£€]|\b(?:{MONTH}|(?:paid|pays?|owes?|owed|sent|costs?)(?: me)?|fever|temperature|temp"
+    r"|hundred and|severity|level|year|grade|age|aged"
+    r"|number|room|route|highway|(?:hundred|dollars|pounds|quid) instead)(?: of| was| is)? "
 )
 TIME_PREPOSITION = rf"\b(?:at|till|til|until),? {HEDGE}"
 TIME_PREFIX = (
@@ -91,6 +92,8 @@ def is_clock_time(mention: Mention[SpokenTime]) -> bool:
         return False
     has_minutes = re.search(r"\d[. ]\d\d|half|(?:to|after|till?) \d", mention.spoken_text)
     if has_minutes or mention.is_preceded_by(TIME_PREPOSITION):
+        return True
+    if mention.is_preceded_by(rf"\b{DAY},? (?:about|around|round about) "):
         return True
     has_prefix = mention.is_preceded_by(TIME_PREFIX) and not mention.is_preceded_by(AGE_OR_RATING_PREFIX)
     return (has_prefix and mention.is_followed_by(PHRASE_END)) or mention.is_followed_by(rf" in the {DAY}")
