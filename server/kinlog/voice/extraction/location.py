@@ -24,11 +24,14 @@ RELATIVE = (
     r"ex|dad|daddy|father|mum|mummy|mom|mother|sister|brother|friend|mate|neighbou?r|(?:girl|boy)friend|gran\w*|nan\w*"
 )
 STREET = r"(?:street|road|avenue|lane|drive|boulevard|highway|parade|way)"
-SURFACE = rf"(?:{STREET}|beach|playground|doorstep|porch|oval|field|pitch|bypass|freeway|pier|platform|trail|farm|interstate|\d)"
+SURFACE = (
+    rf"(?:{STREET}|beach|playground|doorstep|porch|oval|field|pitch"
+    r"|bypass|freeway|pier|platform|trail|farm|interstate|\d)"
+)
 TRANSFER = r"\b(?:pick\w*|collect\w*|fetch\w*|get|getting)"
 MOTION = (
     r"\b(?:took|taken|went|came|come|drove|rushed|got|get|brought|walked"
- r"|(?:turn|show|rock)\w* up|pulled|been|late)")
+    r"|(?:turn|show|rock)\w* up|pulled|been|late)"
 )
 # A plan, an excuse, or the place where someone or something else was.
 EXCLUDED_PREFIX = (
