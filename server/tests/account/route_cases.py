@@ -1,4 +1,4 @@
-"""One or more requests for each route in openapi.json, aimed at the owner's data."""
+"""One or more requests for each route, aimed at the owner's data."""
 
 import hashlib
 from dataclasses import dataclass, field
@@ -114,6 +114,7 @@ def build_account_cases(data):
 def build_route_cases(data):
     """The cases run in this order, which ends with the caller's sign-out."""
     return [
+        RouteCase("GET /openapi.json", expect_for_anyone(200)),
         RouteCase("GET /health", expect_for_anyone(200)),
         RouteCase("GET /conversations", expect_for_users(200)),
         *build_conversation_cases(data.private_conversation_id, OWNER_ONLY, OWNER_ONLY),

@@ -6,6 +6,7 @@ from io import BytesIO
 from zipfile import ZipFile
 
 import pytest
+from fastapi.routing import iter_route_contexts
 from pypdf import PdfReader
 
 from kinlog.task_registry import PERIODIC_TASKS
@@ -38,7 +39,8 @@ def extract_text(content):
 
 
 def test_every_route_has_a_case(api, owner_data):
-    routes = {f"{method.upper()} {path}" for path, methods in api.openapi()["paths"].items() for method in methods}
+    # This includes the routes that openapi.json omits. The socket route has no methods.
+    routes = {f"{method} {route.path}" for route in iter_route_contexts(api.routes) for method in route.methods or []}
 
     assert {case.route for case in build_route_cases(owner_data)} == routes
 
