@@ -33,7 +33,7 @@ export function DeviceCard({ session, onSignOut }: DeviceCardProps): ReactNode {
         </Text>
       )}
       <Text variant="detail" color="textSecondary">
-        Signed in {formatDate(session.createdAt, "dateTime")}
+        {`Signed in\n${formatDate(session.createdAt, "dateTime")}`}
       </Text>
     </Card>
   );

@@ -17,7 +17,9 @@ def anonymize_due_users(session: Session, current_time: datetime) -> None:
     session.execute(
         update(User)
         .where(User.erased_at.is_(None), User.deletion_requested_at <= current_time - DELETION_GRACE_PERIOD)
-        .values(email=None, display_name="", email_notifications_enabled=False, erased_at=current_time)
+        .values(
+            email=None, original_email=None, display_name="", email_notifications_enabled=False, erased_at=current_time
+        )
     )
 
 

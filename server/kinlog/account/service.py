@@ -43,6 +43,7 @@ def replace_email(session: Session, user_id: UUID, new_email: str) -> User:
     user = session.get_one(User, user_id)
     # Sign-in also locks its code before the user row; the opposite order could deadlock.
     codes.delete_user_codes(session, user)
+    user.original_email = user.public_email
     user.email = new_email
     try:
         session.flush()

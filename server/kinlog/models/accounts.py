@@ -32,12 +32,19 @@ class User(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     # NULL after erasure.
     email: Mapped[str | None] = mapped_column(unique=True)
+    # The address before the first email change; NULL without a change and after erasure.
+    original_email: Mapped[str | None]
     display_name: Mapped[str] = mapped_column(default="")
     role: Mapped[UserRole]
     email_notifications_enabled: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
     deletion_requested_at: Mapped[datetime | None]
     erased_at: Mapped[datetime | None]
+
+    @property
+    def public_email(self) -> str | None:
+        """The only address of this user that an invitee may see."""
+        return self.original_email or self.email
 
 
 class Workspace(Base):

@@ -1,4 +1,4 @@
-"""Create account notices, and record who requested a code"""
+"""Create account notices, and record a code's requester and a user's original email"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -17,4 +17,5 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.create_index("ix_account_notice_session_id", "account_notice", ["session_id"])
+    op.add_column("user_account", sa.Column("original_email", sa.Text(), nullable=True))
     op.add_column("email_code", sa.Column("user_id", sa.Uuid(), sa.ForeignKey("user_account.id"), nullable=True))

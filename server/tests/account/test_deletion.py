@@ -75,6 +75,16 @@ def test_erased_address_opens_a_new_account(owner_client, request_deletion, runt
     assert create_signed_in_client(EMAIL).user_id != owner_client.user_id
 
 
+def test_erasure_removes_the_addresses_and_name_from_the_user_row(
+    owner_client, changed_email, request_deletion, runtime
+):
+    request_deletion(owner_client)
+
+    run_erasure_after(runtime, timedelta(days=30))
+
+    assert "user_account" not in find_rows(runtime, EMAIL, changed_email, "Maya Reyes")
+
+
 def test_failed_file_deletion_is_retried_by_the_next_run(owner_client, request_deletion, runtime, session):
     request_deletion(owner_client)
     with patch.object(runtime.storage, "delete_directory", side_effect=OSError):
