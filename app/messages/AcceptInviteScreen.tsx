@@ -43,7 +43,7 @@ export function AcceptInviteScreen({
             </Section>
             <ConversationTerms
               title="Before you accept"
-              userEmail={userEmail}
+              emailDescription={userEmail}
             />
             {acceptErrorMessage && (
               <Banner isError message={acceptErrorMessage} />

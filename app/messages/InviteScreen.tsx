@@ -12,7 +12,7 @@ import { EMAIL_INPUT_PROPS } from "@/constants/inputProps";
 import { useInviteForm } from "@/hooks/messages/useInviteForm";
 
 export function InviteScreen(): ReactNode {
-  const { control, userEmail, isOnline, isCreating, handleCreate, handleBack } =
+  const { control, isOnline, isCreating, handleCreate, handleBack } =
     useInviteForm();
   return (
     <Screen hasGradient title="Invite a co-parent" onBack={handleBack}>
@@ -40,7 +40,10 @@ export function InviteScreen(): ReactNode {
             onPress={handleCreate}
           />
         </Section>
-        <ConversationTerms title="Before you invite" userEmail={userEmail} />
+        <ConversationTerms
+          title="Before you invite"
+          emailDescription="the email address you first signed up with"
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,11 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CallButtons } from "@/app/calls/CallButtons";
-import { EmptyState } from "@/components/EmptyState";
+import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { ClosureNotice } from "@/components/messages/ClosureNotice";
 import { Composer } from "@/components/messages/Composer";
@@ -26,8 +25,12 @@ import type { ScreenProps } from "@/types/navigation";
 
 import { ThreadRow } from "./ThreadRow";
 
-// A fraction of the list's height.
-const AUTOSCROLL_THRESHOLD = 0.25;
+const AUTOSCROLL_THRESHOLD_DP = 120;
+const ITEMS_PER_SCREEN = 15;
+const VIEWABILITY_CONFIG = {
+  viewAreaCoveragePercentThreshold: 5,
+  minimumViewTime: 300,
+};
 
 type ThreadProps = {
   conversation: Conversation;
@@ -60,8 +63,9 @@ function Thread({ conversation, searchResult }: ThreadProps): ReactNode {
     query,
     listRef,
     isNearEnd,
-    handleStartReached,
-    handleEndReached,
+    handleShowEarlier,
+    handleShowNewer,
+    handleScrollFailure,
     handleShowLatest,
     handleViewableItemsChanged,
   } = useMessageList(conversation, searchResult);
@@ -88,13 +92,13 @@ function Thread({ conversation, searchResult }: ThreadProps): ReactNode {
         <ConnectionBanner state={connectionState} />
         <View style={styles.fill}>
           <QueryContent query={query}>
-            {({ items, listKey, anchorIndex, hasEarlier, hasLater }) => (
-              <FlashList
+            {({ items, listKey, laterItemCount, hasEarlier, hasLater }) => (
+              <FlatList
                 key={listKey}
                 ref={listRef}
+                inverted
                 testID="thread"
                 data={items}
-                keyExtractor={({ key }) => key}
                 renderItem={({ item }) => (
                   <ThreadRow
                     item={item}
@@ -102,28 +106,36 @@ function Thread({ conversation, searchResult }: ThreadProps): ReactNode {
                     actions={messageActions}
                   />
                 )}
-                initialScrollIndex={anchorIndex}
+                // The list can scroll only to an item that it has rendered.
+                initialNumToRender={laterItemCount + ITEMS_PER_SCREEN}
+                contentContainerStyle={styles.listContent}
                 maintainVisibleContentPosition={{
-                  autoscrollToBottomThreshold: hasLater
-                    ? undefined
-                    : AUTOSCROLL_THRESHOLD,
-                  animateAutoScrollToBottom: false,
+                  minIndexForVisible: 0,
+                  autoscrollToTopThreshold: hasLater
+                    ? null
+                    : AUTOSCROLL_THRESHOLD_DP,
                 }}
+                viewabilityConfig={VIEWABILITY_CONFIG}
                 ListHeaderComponent={
+                  hasLater ? (
+                    <Button
+                      variant="text"
+                      label="Show newer messages"
+                      onPress={handleShowNewer}
+                    />
+                  ) : null
+                }
+                ListFooterComponent={
                   hasEarlier ? null : (
-                    <ThreadIntro onTranscriptPress={handleTranscriptPress} />
+                    <ThreadIntro
+                      isEmpty={items.length === 0}
+                      onTranscriptPress={handleTranscriptPress}
+                    />
                   )
                 }
-                ListEmptyComponent={
-                  <EmptyState
-                    icon="message-text-outline"
-                    title="No messages yet"
-                    message="What you write here is shared with your co-parent, with the time it was sent."
-                  />
-                }
-                onStartReached={handleStartReached}
-                onStartReachedThreshold={1}
-                onEndReached={handleEndReached}
+                onStartReached={hasLater ? null : handleShowNewer}
+                onEndReached={handleShowEarlier}
+                onScrollToIndexFailed={handleScrollFailure}
                 onViewableItemsChanged={handleViewableItemsChanged}
               />
             )}
@@ -174,5 +186,11 @@ export function ThreadScreen({ route }: ScreenProps<"Thread">): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // The list is inverted, so its end is the top of the screen.
+  listContent: {
+    flexGrow: 1,
+    justifyContent: "flex-end",
+    paddingTop: SPACING.xs,
+  },
   latestButton: { position: "absolute", right: SPACING.md, bottom: SPACING.md },
 });

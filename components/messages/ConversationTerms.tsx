@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { ListRow } from "@/components/ListRow";
 import { Section } from "@/components/Section";
 
-type ConversationTermsProps = { title: string; userEmail: string };
+type ConversationTermsProps = { title: string; emailDescription: string };
 
 export function ConversationTerms({
   title,
-  userEmail,
+  emailDescription,
 }: ConversationTermsProps): ReactNode {
   return (
     <Section title={title}>
@@ -24,7 +24,7 @@ export function ConversationTerms({
       <ListRow
         icon="eye-off-outline"
         title="Everything else stays private"
-        description={`They see your name and ${userEmail}, and nothing else in your account.`}
+        description={`They see your name and ${emailDescription}, and nothing else in your account.`}
       />
     </Section>
   );

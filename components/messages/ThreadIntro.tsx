@@ -2,13 +2,16 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { SPACING } from "@/constants/theme";
 
 export function ThreadIntro({
+  isEmpty,
   onTranscriptPress,
 }: {
+  isEmpty: boolean;
   onTranscriptPress: () => void;
 }): ReactNode {
   return (
@@ -24,6 +27,13 @@ export function ThreadIntro({
         label="Download transcript"
         onPress={onTranscriptPress}
       />
+      {isEmpty && (
+        <EmptyState
+          icon="message-text-outline"
+          title="No messages yet"
+          message="What you write here is shared with your co-parent, with the time it was sent."
+        />
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ export type ThreadItem =
   | { kind: "message"; key: string; message: Message; isFirstOfDay: boolean }
   | { kind: "pending"; key: string; pending: PendingMessage };
 
+/** Both parameters are oldest first. The result is newest first, for an inverted list. */
 export function buildThreadItems(
   messages: Message[],
   pendingMessages: PendingMessage[],
@@ -22,25 +23,26 @@ export function buildThreadItems(
     key: pending.clientMessageId,
     pending,
   }));
-  return [...messageItems, ...pendingItems];
+  return [...messageItems, ...pendingItems].reverse();
 }
 
 /**
- * Returns the number of the peer's last message up to the item with `lastVisibleKey`, or 0.
+ * Returns the number of the peer's last message up to the item with `newestVisibleKey`, or 0.
  * Reporting an own message as read would only tell the peer when the thread was open.
  */
 export function getSeenSequenceNumber(
   items: ThreadItem[],
-  lastVisibleKey: string | undefined,
+  newestVisibleKey: string | undefined,
 ): number {
-  const seenItems = items.slice(
-    0,
-    items.findIndex(({ key }) => key === lastVisibleKey) + 1,
-  );
-  const peerMessages = seenItems.flatMap((item) =>
-    item.kind === "message" && !item.message.isOwn && item.message.isOnServer
-      ? [item.message]
-      : [],
-  );
-  return peerMessages.at(-1)?.sequenceNumber ?? 0;
+  const visibleIndex = items.findIndex(({ key }) => key === newestVisibleKey);
+  if (visibleIndex === -1) return 0;
+  for (const item of items.slice(visibleIndex)) {
+    if (
+      item.kind === "message" &&
+      !item.message.isOwn &&
+      item.message.isOnServer
+    )
+      return item.message.sequenceNumber;
+  }
+  return 0;
 }

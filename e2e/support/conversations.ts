@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { randomUUID } from "node:crypto";
 
 import { acceptInvite, createInvite } from "@/services/api/generated";
 
@@ -22,7 +23,7 @@ export async function startConversation(
   return { coparent, conversationId: conversation.id };
 }
 
-/** Sends as `sender` and waits for each acknowledgement. Any online `page` supplies the WebSocket client. */
+/** Sends as `sender` and waits for the last acknowledgement. Any online `page` supplies the WebSocket client. */
 export function sendMessagesThroughApi(
   page: Page,
   sender: Account,
@@ -30,37 +31,34 @@ export function sendMessagesThroughApi(
   bodies: string[],
 ) {
   const url = `${sender.apiUrl.replace("http", "ws")}/ws`;
+  const frames = bodies.map((body) => ({
+    type: "message.send",
+    conversationId,
+    clientMessageId: randomUUID(),
+    body,
+  }));
   return page.evaluate(
-    ({ url, token, conversationId, bodies }) =>
+    ({ url, token, frames }) =>
       new Promise<void>((resolve, reject) => {
         const socket = new WebSocket(url);
-        let clientMessageId: string;
-        socket.onopen = () =>
-          socket.send(JSON.stringify({ type: "auth", token }));
+        socket.onopen = () => {
+          for (const frame of [{ type: "auth", token }, ...frames])
+            socket.send(JSON.stringify(frame));
+        };
         socket.onclose = () =>
-          bodies.length === 0
-            ? resolve()
-            : reject(new Error("socket closed early"));
+          reject(new Error("socket closed before the last acknowledgement"));
         socket.onmessage = ({ data }) => {
           const frame = JSON.parse(data);
-          if (frame.type === "error") return reject(new Error(frame.detail));
-          const isAcknowledgement =
-            frame.type === "message.new" &&
-            frame.message.clientMessageId === clientMessageId;
-          if (frame.type !== "auth.ok" && !isAcknowledgement) return;
-          if (bodies.length === 0) return socket.close();
-          clientMessageId = crypto.randomUUID();
-          socket.send(
-            JSON.stringify({
-              type: "message.send",
-              conversationId,
-              clientMessageId,
-              body: bodies.shift(),
-            }),
-          );
+          if (frame.type === "error") reject(new Error(frame.detail));
+          if (
+            frame.message?.clientMessageId === frames.at(-1)?.clientMessageId
+          ) {
+            resolve();
+            socket.close();
+          }
         };
       }),
-    { url, token: sender.token, conversationId, bodies },
+    { url, token: sender.token, frames },
   );
 }
 

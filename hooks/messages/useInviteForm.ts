@@ -4,7 +4,6 @@ import { type Control, useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { useIsOnline } from "@/context/ConnectivityContext";
-import { useSession } from "@/context/SessionContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import { emailSchema } from "@/domain/fieldSchemas";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
@@ -18,7 +17,6 @@ const inviteSchema = z.object({ email: emailSchema });
 
 type InviteForm = {
   control: Control<InviteRequest>;
-  userEmail: string;
   isOnline: boolean;
   isCreating: boolean;
   handleCreate: () => void;
@@ -27,7 +25,6 @@ type InviteForm = {
 
 export function useInviteForm(): InviteForm {
   const { api } = useWorkspace();
-  const { user } = useSession();
   const isOnline = useIsOnline();
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
@@ -46,7 +43,6 @@ export function useInviteForm(): InviteForm {
 
   return {
     control: form.control,
-    userEmail: user.email,
     isOnline,
     isCreating: creation.isPending,
     handleCreate: form.handleSubmit((body) =>

@@ -1,5 +1,12 @@
-import type { FlashListRef, ViewToken } from "@shopify/flash-list";
-import { type RefObject, useRef, useState } from "react";
+import {
+  type RefObject,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
+import type { FlatList, ViewToken } from "react-native";
 
 import {
   getSeenSequenceNumber,
@@ -12,45 +19,79 @@ import { type ThreadItems, useThreadItems } from "./useThreadItems";
 
 // More than one, so that the button does not flash while the list scrolls to a new message.
 const END_ITEM_COUNT = 3;
+const SCROLL_DELAY_MS = 30;
+const MAX_SCROLL_ATTEMPT_COUNT = 20;
 
 type MessageList = {
   query: ThreadItems["query"];
-  listRef: RefObject<FlashListRef<ThreadItem> | null>;
+  listRef: RefObject<FlatList<ThreadItem> | null>;
   isNearEnd: boolean;
-  handleStartReached: () => void;
-  handleEndReached: () => void;
+  handleShowEarlier: () => void;
+  handleShowNewer: () => void;
   handleShowLatest: () => void;
-  handleViewableItemsChanged: (change: {
-    viewableItems: ViewToken<ThreadItem>[];
-  }) => void;
+  handleScrollFailure: () => void;
+  handleViewableItemsChanged: (change: { viewableItems: ViewToken[] }) => void;
 };
 
 export function useMessageList(
   conversation: Conversation,
   initialAnchor: MessageAnchor | undefined,
 ): MessageList {
-  const listRef = useRef<FlashListRef<ThreadItem>>(null);
-  const [lastVisibleKey, setLastVisibleKey] = useState<string>();
+  const listRef = useRef<FlatList<ThreadItem>>(null);
+  const [newestVisibleKey, setNewestVisibleKey] = useState<string>();
+  const [scrollFailureCount, setScrollFailureCount] = useState(0);
   const { query, loadEarlierPage, loadLaterPage, loadLatestPage } =
     useThreadItems(conversation, initialAnchor);
-  const items = query.data?.items ?? [];
+  const {
+    items = [],
+    listKey,
+    laterItemCount = 0,
+    hasLater,
+  } = query.data ?? {};
   const isNearEnd =
-    !query.data?.hasLater &&
-    !items.slice(0, -END_ITEM_COUNT).some(({ key }) => key === lastVisibleKey);
+    !hasLater &&
+    items.findIndex(({ key }) => key === newestVisibleKey) < END_ITEM_COUNT;
 
-  useReadReceipt(conversation, getSeenSequenceNumber(items, lastVisibleKey));
+  useReadReceipt(conversation, getSeenSequenceNumber(items, newestVisibleKey));
+
+  const scrollToAnchor = useEffectEvent(() => {
+    if (laterItemCount > 0 && laterItemCount < items.length)
+      listRef.current?.scrollToIndex({
+        index: laterItemCount,
+        viewPosition: 0.8,
+        animated: false,
+      });
+  });
+
+  // Scrolling fails until the list has measured the anchor's row.
+  useEffect(() => {
+    const timer = setTimeout(() => scrollToAnchor(), SCROLL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [listKey, scrollFailureCount]);
+
+  // FlatList requires the same function for its whole life.
+  const handleViewableItemsChanged = useCallback<
+    MessageList["handleViewableItemsChanged"]
+  >(
+    ({ viewableItems }) =>
+      setNewestVisibleKey((key) => viewableItems.at(0)?.key ?? key),
+    [],
+  );
 
   return {
     query,
     listRef,
     isNearEnd,
-    handleStartReached: loadEarlierPage,
-    handleEndReached: loadLaterPage,
+    handleShowEarlier: loadEarlierPage,
+    handleShowNewer: loadLaterPage,
     handleShowLatest: () =>
-      isNearEnd
-        ? listRef.current?.scrollToEnd({ animated: false })
-        : loadLatestPage(),
-    handleViewableItemsChanged: ({ viewableItems }) =>
-      setLastVisibleKey((key) => viewableItems.at(-1)?.key ?? key),
+      hasLater
+        ? loadLatestPage()
+        : listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    handleScrollFailure: () =>
+      setScrollFailureCount((count) =>
+        Math.min(count + 1, MAX_SCROLL_ATTEMPT_COUNT),
+      ),
+    handleViewableItemsChanged,
   };
 }

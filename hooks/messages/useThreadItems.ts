@@ -20,10 +20,10 @@ const PAGE_SIZE = 50;
 
 type LoadedThread = {
   items: ThreadItem[];
-  /** Changes when the list must start again at `anchorIndex`. */
+  /** Changes when the list must start again at a new anchor. */
   listKey: number;
-  anchorIndex: number | undefined;
-  laterCount: number;
+  /** The number of items after the anchor, which is also the anchor's index. */
+  laterItemCount: number;
   hasEarlier: boolean;
   hasLater: boolean;
 };
@@ -67,9 +67,7 @@ export function useThreadItems(
           pendingMessages,
         ),
         listKey,
-        anchorIndex:
-          earlierMessages.length > 1 ? earlierMessages.length - 1 : undefined,
-        laterCount: laterMessages.length,
+        laterItemCount: laterMessages.length + pendingMessages.length,
         hasEarlier,
         hasLater,
       };
@@ -88,7 +86,7 @@ export function useThreadItems(
     loadLaterPage: () =>
       setRange((current) => ({
         ...current,
-        laterCount: (query.data?.laterCount ?? 0) + PAGE_SIZE,
+        laterCount: (query.data?.laterItemCount ?? 0) + PAGE_SIZE,
       })),
     loadLatestPage() {
       setRange(createRange(findLastMessage(database, conversation.id)));

@@ -5,13 +5,20 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from kinlog.conversations.chain import compute_chain_hash
 from kinlog.models.accounts import User
 from kinlog.models.calls import CallEndReason, CallMode
 from kinlog.models.conversations import Conversation, ConversationFile, Message, MessageType, SystemEvent
+
+SELECT_DISPLAY_NAME = select(User.display_name).filter_by(id=bindparam("user_id"))
+SELECT_SENT_MESSAGE_ID = select(Message.id).filter_by(
+    conversation_id=bindparam("conversation_id"),
+    sender_id=bindparam("sender_id"),
+    client_message_id=bindparam("client_message_id"),
+)
 
 
 @dataclass(frozen=True)
@@ -64,7 +71,7 @@ def append_message(
     message.conversation_id = conversation.id
     message.sequence_number = conversation.last_sequence_number + 1
     message.sender_id = sender_id
-    message.sender_name = session.get_one(User, sender_id).display_name
+    message.sender_name = session.scalars(SELECT_DISPLAY_NAME, {"user_id": sender_id}).one()
     # current_time was read before the lock, possibly on another host, and time order must equal sequence order.
     message.sent_at = max(current_time, conversation.last_sent_at or current_time)
     message.chain_hash = compute_chain_hash(conversation.last_chain_hash, message)
@@ -79,11 +86,9 @@ def append_message(
 def find_sent_message(
     session: Session, conversation_id: UUID, sender_id: UUID, client_message_id: UUID
 ) -> Message | None:
-    return session.scalar(
-        select(Message).filter_by(
-            conversation_id=conversation_id, sender_id=sender_id, client_message_id=client_message_id
-        )
-    )
+    parameters = {"conversation_id": conversation_id, "sender_id": sender_id, "client_message_id": client_message_id}
+    message_id = session.scalar(SELECT_SENT_MESSAGE_ID, parameters)
+    return session.get_one(Message, message_id) if message_id else None
 
 
 def list_messages(session: Session, conversation: Conversation, since: int, limit: int) -> Sequence[Message]:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import BindParameter, ColumnElement, bindparam, or_, select
 from sqlalchemy.orm import Session
 
 from kinlog.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
@@ -14,8 +14,16 @@ from kinlog.models.conversations import Conversation, ConversationMember, System
 MAX_OPEN_CONVERSATION_COUNT = 3
 
 
-def build_membership_condition(user_id: UUID) -> ColumnElement[bool]:
+def build_membership_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     return or_(Conversation.owner_id == user_id, Conversation.coparent_id == user_id)
+
+
+# Statements that run for every message are built once, because building one costs as much as executing it.
+SELECT_CONVERSATION = select(Conversation).where(
+    Conversation.id == bindparam("conversation_id"), build_membership_condition(bindparam("user_id"))
+)
+# The row lock makes sequence_number order equal commit order, so a fetch by `since` cannot skip a message.
+LOCK_CONVERSATION = SELECT_CONVERSATION.with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
 def list_conversations(session: Session, user_id: UUID) -> Sequence[Conversation]:
@@ -26,11 +34,8 @@ def list_conversations(session: Session, user_id: UUID) -> Sequence[Conversation
 
 def get_conversation(session: Session, user_id: UUID, conversation_id: UUID, *, lock: bool = False) -> Conversation:
     """Return a conversation of `user_id`. Every write to a conversation needs `lock`."""
-    statement = select(Conversation).where(Conversation.id == conversation_id, build_membership_condition(user_id))
-    if lock:
-        # The row lock makes sequence_number order equal commit order, so a fetch by `since` cannot skip a message.
-        statement = statement.with_for_update(of=Conversation, key_share=True).execution_options(populate_existing=True)
-    conversation = session.scalar(statement)
+    statement = LOCK_CONVERSATION if lock else SELECT_CONVERSATION
+    conversation = session.scalar(statement, {"conversation_id": conversation_id, "user_id": user_id})
     if conversation is None:
         raise NotFoundError(f"conversation_id={conversation_id} not found")
     return conversation

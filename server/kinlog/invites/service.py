@@ -61,7 +61,7 @@ def create_invite(session: Session, user: AuthenticatedUser, email: str, current
     if invite is None:
         invite = Invite(
             workspace_id=user.workspace_id,
-            inviter_email=inviter.email,
+            inviter_email=inviter.public_email,
             email=email,
             code=generate_unused_code(session),
             created_at=current_time,

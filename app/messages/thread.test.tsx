@@ -1,0 +1,303 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { FakeConversation } from "@/dev/fakes/conversation";
+import { saveLockSetting } from "@/services/account/lockSetting";
+import { createFakeAdapters } from "@/test-utils/fakeAdapters";
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  renderSignedInApp,
+  TEST_SESSION,
+} from "@/test-utils/renderApp";
+
+let adapters: ReturnType<typeof createFakeAdapters>;
+let conversation: FakeConversation;
+
+async function openThread() {
+  await renderSignedInApp({ adapters });
+  await pressControl("tab", /Messages/);
+  fireEvent.press(await screen.findByTestId("conversation-card"));
+  await screen.findByTestId("thread");
+}
+
+async function restartAndOpenThread() {
+  screen.unmount();
+  await openThread();
+}
+
+/** The action sheet ignores a press while it animates. */
+async function pressSheetOption(label: string) {
+  await screen.findByRole("button", { name: label });
+  await waitFor(() => {
+    const option = screen.queryByRole("button", { name: label });
+    if (option) fireEvent.press(option);
+    expect(option === null).toBe(true);
+  });
+}
+
+async function selectMenuAction(label: string) {
+  await pressButton("More options");
+  await pressSheetOption(label);
+}
+
+/** Jest has no layout, so the test reports what the list would. */
+async function receiveVisibleMessage() {
+  const { id } = await act(async () =>
+    conversation.addMessage({ body: "Stuck at work" }),
+  );
+  await screen.findByTestId("message", { includeHiddenElements: true });
+  fireEvent(
+    screen.getByTestId("thread", { includeHiddenElements: true }),
+    "viewableItemsChanged",
+    { viewableItems: [{ key: id }] },
+  );
+}
+
+async function receiveMessageInBackground() {
+  act(() => adapters.security.setForeground(false));
+  await receiveVisibleMessage();
+}
+
+beforeEach(() => {
+  adapters = createFakeAdapters();
+  conversation = new FakeConversation(adapters, TEST_SESSION.user.id);
+});
+
+test("the tab shows the unread count", async () => {
+  conversation.addMessage({ body: "Stuck at work" });
+  conversation.addMessage({ body: "Be there in 15" });
+
+  await renderSignedInApp({ adapters });
+
+  expect(await screen.findByRole("tab", { name: /2 unread/ })).toBeVisible();
+});
+
+test("a sent message appears in the thread as sent", async () => {
+  await openThread();
+
+  await enterText("Message", "Pickup is at 5");
+  await pressButton("Send");
+
+  expect(
+    await screen.findByRole("button", { name: /^You: Pickup is at 5.*Sent$/ }),
+  ).toBeVisible();
+});
+
+test("a double tap on Send sends one message", async () => {
+  await openThread();
+  await enterText("Message", "Pickup is at 5");
+  const sendButton = screen.getByRole("button", { name: "Send" });
+
+  await act(async () => {
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+  });
+
+  expect(conversation.messages).toHaveLength(1);
+});
+
+test("a message over the length limit is rejected at the field", async () => {
+  await openThread();
+
+  await enterText("Message", "a".repeat(10_001));
+
+  expect(screen.getByText("Use 10,000 characters or fewer.")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+test("a draft survives a restart", async () => {
+  await openThread();
+  await enterText("Message", "About the weekend");
+
+  await restartAndOpenThread();
+
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue(
+    "About the weekend",
+  );
+});
+
+test("a rejected message can be sent again under the same ID", async () => {
+  adapters.sockets.setHandler("message.send", ({ clientMessageId }) =>
+    adapters.sockets.pushFrame({
+      type: "error",
+      code: "rate_limited",
+      detail: "",
+      clientMessageId,
+      callId: null,
+    }),
+  );
+  await openThread();
+  await enterText("Message", "Pickup is at 5");
+  await pressButton("Send");
+
+  await pressButton(/Not sent/);
+  await pressSheetOption("Try again");
+
+  const [firstFrame] = adapters.sockets.listReceivedFrames("message.send");
+  await waitFor(() =>
+    expect(adapters.sockets.listReceivedFrames("message.send")).toEqual([
+      firstFrame,
+      firstFrame,
+    ]),
+  );
+});
+
+test("the history is readable after an offline restart", async () => {
+  conversation.addMessage({ body: "Stuck at work" });
+  await openThread();
+  act(() => adapters.system.setOnline(false));
+
+  await restartAndOpenThread();
+
+  expect(
+    await screen.findByRole("button", { name: /^Daniel Reyes: Stuck at work/ }),
+  ).toBeVisible();
+});
+
+test("sending is disabled under the offline banner", async () => {
+  await openThread();
+  await enterText("Message", "Pickup is at 5");
+
+  act(() => adapters.system.setOnline(false));
+
+  expect(await screen.findByText("You're offline")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+test("a visible message is marked read", async () => {
+  await openThread();
+
+  await receiveVisibleMessage();
+
+  expect(conversation.user.lastReadSequenceNumber).toBe(1);
+});
+
+test("a message that arrives in the background is not marked read", async () => {
+  await openThread();
+
+  await receiveMessageInBackground();
+
+  expect(conversation.user.lastReadSequenceNumber).toBe(0);
+});
+
+test("a message that arrives under the lock screen is not marked read", async () => {
+  await saveLockSetting(adapters.keychain, TEST_SESSION.user.id, "enabled");
+  await openThread();
+  adapters.security.authenticateUser = async () => "rejected";
+  await act(async () => adapters.security.setForeground(false));
+  await act(async () => {
+    const resumeTime = Date.now() + 180_000;
+    const clockSpy = jest.spyOn(Date, "now").mockReturnValue(resumeTime);
+    adapters.security.setForeground(true);
+    clockSpy.mockRestore();
+  });
+  await screen.findByText("Kinlog is locked");
+
+  await receiveVisibleMessage();
+
+  expect(conversation.user.lastReadSequenceNumber).toBe(0);
+});
+
+test("returning to the foreground marks the visible message read", async () => {
+  await openThread();
+  await receiveMessageInBackground();
+
+  await act(async () => adapters.security.setForeground(true));
+
+  expect(conversation.user.lastReadSequenceNumber).toBe(1);
+});
+
+test("a read on a later day shows its date", async () => {
+  conversation.addMessage(
+    { body: "Pickup is at 5", sentAt: "2026-03-10T12:00:00Z" },
+    conversation.user,
+  );
+  conversation.addRead(conversation.peer, 1, "2026-04-15T12:00:00Z");
+
+  await openThread();
+
+  expect(await screen.findByText(/Read .*Apr/)).toBeVisible();
+});
+
+test("a call is shown with its outcome", async () => {
+  conversation.addMessage({
+    type: "call_log",
+    callMode: "voice",
+    callEndReason: "not_answered",
+  });
+
+  await openThread();
+
+  expect(await screen.findByText(/^Voice call, not answered · /)).toBeVisible();
+});
+
+test("a search result opens in the thread", async () => {
+  conversation.addMessage(
+    { body: "Her inhaler is in the bag" },
+    conversation.user,
+  );
+  for (let index = 0; index < 120; index++)
+    conversation.addMessage({ body: "OK" }, conversation.user);
+  await openThread();
+
+  await selectMenuAction("Search messages");
+  fireEvent.changeText(
+    await screen.findByPlaceholderText("Search messages"),
+    "inhaler",
+  );
+  await pressButton(/Her inhaler/);
+
+  expect(
+    await screen.findByRole("button", { name: /^You: Her inhaler/ }),
+  ).toBeVisible();
+});
+
+test("logging a message as an incident prefills its text", async () => {
+  conversation.addMessage({ body: "Stuck at work" });
+  await openThread();
+
+  await pressButton(/^Daniel Reyes: Stuck at work/);
+  await pressSheetOption("Log as incident");
+
+  expect(
+    await screen.findByDisplayValue(
+      /Message from Daniel Reyes:\s“Stuck at work”/,
+    ),
+  ).toBeVisible();
+});
+
+test("a conversation that the co-parent closes has neither a composer nor a reopen button", async () => {
+  await openThread();
+
+  conversation.closedByIds = [conversation.peer.userId];
+  await act(async () =>
+    conversation.addMessage({ type: "system", systemEvent: "closed" }),
+  );
+
+  expect(await screen.findByText(/Only they can reopen it/)).toBeVisible();
+  expect(screen.queryByRole("button", { name: /^(Send|Reopen)/ })).toBeNull();
+});
+
+test("closing a conversation offers to reopen it", async () => {
+  adapters.server.setHandler("POST /conversations/{id}/close", () => ({
+    ...conversation.buildResponse(),
+    closedByIds: [TEST_SESSION.user.id],
+  }));
+  await openThread();
+
+  await selectMenuAction("Close conversation");
+  await pressButton("Yes, close it");
+
+  expect(
+    await screen.findByRole("button", { name: "Reopen conversation" }),
+  ).toBeVisible();
+});
+
+test("a read-only conversation says that the user keeps it", async () => {
+  conversation.isReadOnly = true;
+
+  await openThread();
+
+  expect(screen.getByText(/You keep your copy/)).toBeVisible();
+});
