@@ -5,7 +5,6 @@ const UNTRANSPILED_PACKAGES = [
   "@react-navigation",
   "standard-navigation",
   "sonner-native",
-  "@shopify/flash-list",
 ];
 const sharedOptions = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
