@@ -5,6 +5,7 @@ import Zoom from "react-native-zoom-reanimated";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { Icon } from "@/components/Icon";
 import { FIXED_COLORS, SPACING } from "@/constants/theme";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useFilePreview } from "@/hooks/files/useFilePreview";
@@ -78,11 +79,18 @@ export function FilePreview({
     case "audio":
     case "video":
       return (
-        <media.MediaPlayer
-          uri={uri}
-          isActive={isCurrent && isScreenVisible}
-          onError={handleDecodeError}
-        />
+        <>
+          {previewType === "audio" && (
+            <View style={styles.audioArtwork}>
+              <Icon name="waveform" size={96} fixedColor={FIXED_COLORS.white} />
+            </View>
+          )}
+          <media.MediaPlayer
+            uri={uri}
+            isActive={isCurrent && isScreenVisible}
+            onError={handleDecodeError}
+          />
+        </>
       );
     case "none":
       return (
@@ -100,5 +108,6 @@ export function FilePreview({
 }
 
 const styles = StyleSheet.create({
+  audioArtwork: { flex: 2, alignItems: "center", justifyContent: "center" },
   notice: { padding: SPACING.lg },
 });

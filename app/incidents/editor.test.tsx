@@ -17,6 +17,7 @@ import {
   openOnlyIncident,
   openTimeline,
   saveAndOpenDetail,
+  selectMenuAction,
   selectRequiredFields,
 } from "@/test-utils/incidentScreens";
 import {
@@ -95,7 +96,7 @@ test("a month can be stated without a day", async () => {
   await selectRequiredFields();
 
   await pressButton("Precision: Exact time");
-  await pressButton("Month only");
+  await selectMenuAction("Month only");
   await pressButton("Previous year");
   await pressControl("radio", "Aug");
   await saveAndOpenDetail();

@@ -1,4 +1,5 @@
 import { formatDate } from "@/domain/formatting";
+import { groupBy } from "@/domain/groupBy";
 
 import { getDisplayDate } from "./occurrenceText";
 import type { IncidentSummary } from "./summary";
@@ -18,25 +19,23 @@ function getGroupKey(incident: IncidentSummary): string {
     : date;
 }
 
+function formatGroupKey(key: string): string {
+  return formatDate(
+    key,
+    key.length === MONTH_KEY_LENGTH ? "monthAndYear" : "fullDate",
+  );
+}
+
 /** Groups by day, newest first. Month-precision incidents form one group per month. */
 export function buildTimelineRows(incidents: IncidentSummary[]): TimelineRow[] {
-  const rowsByGroupKey = new Map<string, TimelineRow[]>();
-  for (const incident of incidents) {
-    const key = getGroupKey(incident);
-    const rows = rowsByGroupKey.get(key) ?? [
-      {
-        type: "heading",
-        key,
-        title: formatDate(
-          key,
-          key.length === MONTH_KEY_LENGTH ? "monthAndYear" : "fullDate",
-        ),
-      },
-    ];
-    rows.push({ type: "incident", key: incident.id, incident });
-    rowsByGroupKey.set(key, rows);
+  const groups = [...groupBy(incidents, getGroupKey)].sort(
+    ([firstKey], [secondKey]) => (firstKey < secondKey ? 1 : -1),
+  );
+  const rows: TimelineRow[] = [];
+  for (const [key, groupIncidents] of groups) {
+    rows.push({ type: "heading", key, title: formatGroupKey(key) });
+    for (const incident of groupIncidents)
+      rows.push({ type: "incident", key: incident.id, incident });
   }
-  return [...rowsByGroupKey]
-    .sort(([firstKey], [secondKey]) => (firstKey < secondKey ? 1 : -1))
-    .flatMap(([, rows]) => rows);
+  return rows;
 }

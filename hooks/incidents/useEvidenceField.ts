@@ -37,6 +37,11 @@ export function useEvidenceField(
     title: "Add evidence",
     maxCount: remainingFileCount,
     onFilesPicked(files) {
+      // The user can discard the form while its files are being imported.
+      if (session.isClosed) {
+        deleteUnsavedFiles(workspace, files).catch(showErrorToast);
+        return;
+      }
       form.setValue("addedFiles", [...form.getValues("addedFiles"), ...files], {
         shouldDirty: true,
       });

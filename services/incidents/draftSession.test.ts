@@ -116,6 +116,18 @@ describe("drafts", () => {
     expect(await workspace.files.findUri(file.localPath)).not.toBeNull();
   });
 
+  test("files have increasing createdAt values in the order that they were added", async () => {
+    const files = [await importPhoto(), await importPhoto()];
+
+    const incidentId = commitChanges(openNewSession({ files }));
+
+    const [first, second] = listAttachments(workspace.database, incidentId);
+    expect(first.id).toBe(files[0].id);
+    expect(Date.parse(first.createdAt)).toBeLessThan(
+      Date.parse(second.createdAt),
+    );
+  });
+
   test("committing links the prefilled calendar event", () => {
     const startsAt = "2026-03-10T17:00:00Z";
     const calendarEventId = runLocalWrite(workspace, (context) =>

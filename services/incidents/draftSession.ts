@@ -26,7 +26,8 @@ const AUTOSAVE_INTERVAL_MS = 500;
 export class DraftSession {
   private values: IncidentFormValues;
   private autosaveTimer: ReturnType<typeof setTimeout> | undefined;
-  private isClosed = false;
+  /** True after `commitDraft` or `discardDraft`. */
+  isClosed = false;
 
   constructor(
     private readonly workspace: Workspace,

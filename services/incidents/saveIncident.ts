@@ -1,3 +1,4 @@
+import { addMilliseconds } from "date-fns";
 import { and, eq, isNull } from "drizzle-orm";
 
 import {
@@ -21,6 +22,7 @@ import {
   updateRecord,
   type WriteContext,
 } from "@/services/sync/localWrites";
+import type { ImportedFile } from "@/types/files";
 import type { Incident } from "@/types/records";
 
 /** Writes one mutation and one revision with the same ID, or nothing when the form is unchanged. */
@@ -83,6 +85,21 @@ function writeIncident(
   return incidentId;
 }
 
+function attachFiles(
+  context: WriteContext,
+  ownerId: string,
+  files: ImportedFile[],
+): void {
+  for (const [index, file] of files.entries()) {
+    // Distinct createdAt values keep a series of screenshots in order on other devices.
+    const currentTime = addMilliseconds(context.currentTime, index);
+    createAttachment({ ...context, currentTime }, file, {
+      ownerType: "incident",
+      ownerId,
+    });
+  }
+}
+
 function linkCalendarEvent(
   context: WriteContext,
   eventId: string,
@@ -104,11 +121,7 @@ export function saveIncident(
   draft: IncidentDraft,
 ): string {
   const incidentId = writeIncident(context, draft);
-  for (const file of draft.values.addedFiles)
-    createAttachment(context, file, {
-      ownerType: "incident",
-      ownerId: incidentId,
-    });
+  attachFiles(context, incidentId, draft.values.addedFiles);
   if (draft.calendarEventId)
     linkCalendarEvent(context, draft.calendarEventId, incidentId);
   deleteDraft(context.transaction, draft.incidentId);
