@@ -38,9 +38,9 @@ export async function saveAndOpenDetail() {
 
 /** Presses until the menu closes, because the action sheet ignores a press while it animates. */
 export async function selectMenuAction(name: string) {
-  await screen.findByRole("button", { name });
+  await screen.findByLabelText(name);
   await waitFor(() => {
-    const action = screen.queryByRole("button", { name });
+    const action = screen.queryByLabelText(name);
     if (!action) return;
     fireEvent.press(action);
     throw new Error(`menu action name=${name} is still rendered`);

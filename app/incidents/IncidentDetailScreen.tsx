@@ -91,17 +91,17 @@ export function IncidentDetailScreen({
               <EvidenceSection {...gallery} />
               {citedDocuments.length > 0 && (
                 <Section title="Cited documents">
-                  {citedDocuments.map((cited) => (
+                  {citedDocuments.map(({ id, name, isActive }) => (
                     <ListRow
-                      key={cited.document.id}
+                      key={id}
                       icon="file-document-outline"
-                      title={cited.document.title}
+                      title={name}
                       description={
-                        cited.document.deletedAt
-                          ? "Deleted from Family, and kept for this incident"
-                          : undefined
+                        isActive
+                          ? undefined
+                          : "Deleted from Family, and kept for this incident"
                       }
-                      onPress={() => handleDocumentPress(cited)}
+                      onPress={() => handleDocumentPress(id)}
                     />
                   ))}
                 </Section>

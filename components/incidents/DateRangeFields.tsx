@@ -15,6 +15,8 @@ import { type DateRange, toCalendarDate } from "@/domain/dates";
 
 const ALL_DATES = "All dates";
 
+type OptionName = DateRangePreset | typeof ALL_DATES;
+
 type DateRangeFieldsProps = {
   value: DateRange | undefined;
   /** Can receive a reversed range; see `isDateRangeValid`. */
@@ -28,7 +30,7 @@ export function DateRangeFields({
   onChange,
   onClear,
 }: DateRangeFieldsProps): ReactNode {
-  const optionNames: (DateRangePreset | typeof ALL_DATES)[] = onClear
+  const optionNames: OptionName[] = onClear
     ? [ALL_DATES, ...DATE_RANGE_PRESETS]
     : DATE_RANGE_PRESETS;
 
@@ -46,7 +48,7 @@ export function DateRangeFields({
 
   return (
     <>
-      <ChipSelect
+      <ChipSelect<OptionName>
         options={optionNames.map((name) => ({ id: name, name }))}
         value={value ? findDateRangePreset(value, new Date()) : ALL_DATES}
         onChange={(name) =>

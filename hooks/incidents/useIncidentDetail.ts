@@ -9,7 +9,6 @@ import { useLocalMutation } from "@/hooks/data/useLocalMutation";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useFileGallery } from "@/hooks/files/useFileGallery";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
-import type { CitedDocument } from "@/services/database/queries/incidentReferences";
 import {
   findIncidentDetail,
   type IncidentDetail,
@@ -28,7 +27,7 @@ type IncidentDetailState = {
   handleDelete: () => void;
   handleRestore: () => void;
   handleRetry: () => void;
-  handleDocumentPress: (citedDocument: CitedDocument) => void;
+  handleDocumentPress: (documentId: string) => void;
   handleRevisionPress: (revisionId: string) => void;
 };
 
@@ -69,12 +68,6 @@ export function useIncidentDetail(incidentId: string): IncidentDetailState {
     syncNow().catch(showErrorToast);
   }
 
-  function handleDocumentPress({ document, attachment }: CitedDocument): void {
-    if (document.deletedAt && attachment)
-      navigation.push("FileViewer", { files: [attachment], initialIndex: 0 });
-    else navigation.push("DocumentDetail", { documentId: document.id });
-  }
-
   return {
     query,
     gallery,
@@ -84,7 +77,8 @@ export function useIncidentDetail(incidentId: string): IncidentDetailState {
     handleDelete,
     handleRestore: () => restoreIncident(incidentId),
     handleRetry,
-    handleDocumentPress,
+    handleDocumentPress: (documentId) =>
+      navigation.push("DocumentDetail", { documentId }),
     handleRevisionPress: (revisionId) =>
       navigation.navigate("IncidentRevision", { incidentId, revisionId }),
   };

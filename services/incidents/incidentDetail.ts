@@ -3,16 +3,14 @@ import {
   type IncidentVersion,
   listEdits,
 } from "@/domain/incidents/history";
+import type { NamedRecord } from "@/domain/incidents/references";
 import { getErrorCodeMessage } from "@/services/api/errorMessages";
 import type { Database } from "@/services/database/database";
 import {
   listAttachments,
   listAttachmentsByIds,
 } from "@/services/database/queries/attachments";
-import {
-  type CitedDocument,
-  listCitedDocuments,
-} from "@/services/database/queries/incidentReferences";
+import { getIncidentReferences } from "@/services/database/queries/incidentReferences";
 import { findIncident } from "@/services/database/queries/incidents";
 import {
   buildCurrentVersion,
@@ -26,7 +24,7 @@ export type IncidentDetail = {
   incident: Incident;
   currentVersion: IncidentVersion;
   attachments: Attachment[];
-  citedDocuments: CitedDocument[];
+  citedDocuments: NamedRecord[];
   edits: IncidentEdit[];
   /** Explains the first rejected mutation or failed upload. */
   syncErrorMessage: string | undefined;
@@ -53,7 +51,9 @@ export function findIncidentDetail(
     incident,
     currentVersion,
     attachments,
-    citedDocuments: listCitedDocuments(database, incident.documentIds),
+    citedDocuments: getIncidentReferences(database).documents.filter(({ id }) =>
+      incident.documentIds.includes(id),
+    ),
     edits: listEdits(listRevisions(database, incidentId), currentVersion),
     syncErrorMessage: errorCode ? getErrorCodeMessage(errorCode) : undefined,
   };

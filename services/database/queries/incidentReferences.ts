@@ -1,23 +1,16 @@
-import { asc, eq, inArray, sql } from "drizzle-orm";
+import { asc, sql } from "drizzle-orm";
 
 import type {
   IncidentReferences,
   NamedRecord,
 } from "@/domain/incidents/references";
 import type { Database } from "@/services/database/database";
-import { attachments } from "@/services/database/schema/attachments";
 import {
   children,
   contacts,
   documents,
 } from "@/services/database/schema/family";
 import { categories } from "@/services/database/schema/incidents";
-import type { Attachment, FamilyDocument } from "@/types/records";
-
-export type CitedDocument = {
-  document: FamilyDocument;
-  attachment: Attachment | null;
-};
 
 function toNamedRecord({
   id,
@@ -61,17 +54,4 @@ export function getIncidentReferences(database: Database): IncidentReferences {
       .all()
       .map((document) => toNamedRecord({ ...document, name: document.title })),
   };
-}
-
-export function listCitedDocuments(
-  database: Database,
-  documentIds: string[],
-): CitedDocument[] {
-  return database
-    .select({ document: documents, attachment: attachments })
-    .from(documents)
-    .leftJoin(attachments, eq(attachments.id, documents.attachmentId))
-    .where(inArray(documents.id, documentIds))
-    .orderBy(asc(documents.title))
-    .all();
 }
