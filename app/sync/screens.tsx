@@ -1,1 +1,7 @@
-export const syncScreens = null; // SCAFFOLD: see app/family/screens.tsx
+import { Stack } from "@/app/navigation/Stack";
+
+import { SyncStatusScreen } from "./SyncStatusScreen";
+
+export const syncScreens = (
+  <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+);

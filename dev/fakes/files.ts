@@ -6,8 +6,14 @@ import type {
 } from "@/services/device/files/types";
 import { createHash } from "node:crypto";
 
-
-import type { InMemoryApi } from "./inMemoryApi";
+type FileServer = {
+  handleRequest(
+    method: string,
+    url: string,
+    body: unknown,
+    headers: Record<string, string>,
+  ): Promise<{ status: number; data: unknown }>;
+};
 
 const URI_PREFIX = "memory://";
 
@@ -19,7 +25,7 @@ export function createDataUri(content: Uint8Array | string): string {
 export class FakeFileStore implements FileStore {
   readonly contentsByPath = new Map<string, Buffer>();
 
-  constructor(private readonly api: Pick<InMemoryApi, "handleRequest">) {}
+  constructor(private readonly api: FileServer) {}
 
   async copyFromUri(sourceUri: string, path: string): Promise<void> {
     const content = sourceUri.startsWith(URI_PREFIX)
@@ -66,21 +72,30 @@ export class FakeFileStore implements FileStore {
 
   async uploadFile(
     path: string,
-    { method, url, multipart }: UploadRequest,
+    { method, url, headers, multipart }: UploadRequest,
   ): Promise<UploadResponse> {
     const content = this.readFile(path);
     const body = multipart
       ? { ...multipart.fields, [multipart.fieldName]: content }
       : content;
-    const { status, data } = await this.api.handleRequest(method, url, body);
+    const { status, data } = await this.api.handleRequest(
+      method,
+      url,
+      body,
+      headers,
+    );
     return { status, body: JSON.stringify(data) };
   }
 
-  async downloadFile(path: string, { url }: DownloadRequest): Promise<void> {
+  async downloadFile(
+    path: string,
+    { url, headers }: DownloadRequest,
+  ): Promise<void> {
     const { status, data } = await this.api.handleRequest(
       "GET",
       url,
       undefined,
+      headers,
     );
     if (status !== 200)
       throw new Error(`download failed with status=${status}`);

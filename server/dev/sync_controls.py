@@ -10,7 +10,7 @@ from kinlog.dependencies import CurrentTime, CurrentUser, DatabaseSession, Runti
 from kinlog.models.attachments import Attachment
 from kinlog.models.sync import AppliedMutation, WorkspaceRow
 from kinlog.sync.purge import RETENTION_PERIOD, purge_workspace
-from kinlog.sync.rows import RECORD_SCHEMAS, Row, load_rows, save_rows
+from kinlog.sync.rows import RECORD_SCHEMAS, Row, copy_rows, load_rows
 from kinlog.sync.versions import lock_workspace
 
 BACKED_UP_MODELS: list[type[WorkspaceRow]] = [*RECORD_SCHEMAS, AppliedMutation]
@@ -49,6 +49,6 @@ def restore_workspace(user: CurrentUser, session: DatabaseSession, runtime: Runt
             runtime.storage.delete_file(attachment.storage_key)
     for model, rows in backup.rows_by_model.items():
         session.execute(delete(model).filter_by(workspace_id=workspace.id))
-        save_rows(session, model, rows)
+        copy_rows(session, model, rows)
     workspace.sync_version, workspace.sync_epoch = backup.sync_version, uuid4()
     session.commit()

@@ -47,7 +47,7 @@ export function listIncidentVersions(
       occurredAt: new Date(content.occurredAt).toISOString(),
     }),
   );
-  return contents.map(({ updatedAt, receivedAt }, index) => ({
+  const versions = contents.map(({ updatedAt, receivedAt }, index) => ({
     mutationId:
       Date.parse(edits[index].editedAt) === Date.parse(updatedAt)
         ? edits[index].id
@@ -59,6 +59,10 @@ export function listIncidentVersions(
       .at(index)
       ?.snapshot.attachments.map(({ id }) => id),
   }));
+  // A local revision can repeat a snapshot that another device's edit has also produced.
+  return versions.filter(
+    ({ mutationId, fields }) => mutationId || Object.keys(fields).length > 0,
+  );
 }
 
 /** Includes removed attachments. */

@@ -131,8 +131,10 @@ export function applyTombstone(
     transaction,
     or(eq(outbox.entityId, id), like(outbox.fields, `%"${id}"%`)),
   );
+  // Replaying the history of a record that this device knows to be deleted changes nothing.
   const hasUnsentChanges = unsentMutations.some(
-    ({ operation }) => operation !== "delete",
+    ({ operation, appliedAt }) =>
+      operation !== "delete" && !(appliedAt && row.deletedAt),
   );
   const copyId =
     hasUnsentChanges && entityType !== "attachment"

@@ -3,16 +3,12 @@ import { and, gt, inArray, isNotNull, max, min } from "drizzle-orm";
 import type { AppErrorCode } from "@/services/api/errors";
 import type { Database } from "@/services/database/database";
 import { attachments } from "@/services/database/schema/attachments";
-import {
-  type MutableEntityType,
-  outbox,
-} from "@/services/database/schema/sync";
+import { outbox } from "@/services/database/schema/sync";
+import type { RecordKey } from "@/types/sync";
 
 import { IS_UNACKNOWLEDGED } from "./outbox";
 
-export type UnsyncedRecord = {
-  entityType: MutableEntityType;
-  id: string;
+type UnsyncedRecord = RecordKey & {
   /** Null while the record is only waiting. */
   errorCode: AppErrorCode | null;
 };

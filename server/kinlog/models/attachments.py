@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Index, case
-from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped
 
 from kinlog.models.sync import EditableRow, create_sync_index
 
@@ -39,18 +39,16 @@ class Attachment(EditableRow):
     mime: Mapped[str]
     size_bytes: Mapped[int]
     sha256: Mapped[str]
-    uploaded_at: Mapped[datetime | None] = mapped_column()
+    uploaded_at: Mapped[datetime | None]
 
     @property
     def storage_key(self) -> str:
         return build_attachment_storage_key(self.workspace_id, self.id)
 
-    @declared_attr
-    @classmethod
-    def remote_id(cls) -> Mapped[UUID | None]:
-        return column_property(case((cls.uploaded_at.is_not(None), cls.id)))
+    @property
+    def remote_id(self) -> UUID | None:
+        return self.id if self.uploaded_at else None
 
-    @declared_attr
-    @classmethod
-    def upload_state(cls) -> Mapped[str]:
-        return column_property(case((cls.uploaded_at.is_not(None), "done"), else_="pending"))
+    @property
+    def upload_state(self) -> str:
+        return "done" if self.uploaded_at else "pending"

@@ -38,7 +38,7 @@ def apply_mutation(batch: PushBatch, mutation: Mutation) -> Row:
     if is_incident_version:
         row["received_at"] = batch.current_time
         row["first_received_at"] = row["first_received_at"] or batch.current_time
-        row["reference_names"] = get_reference_names(batch, row)
+        row["reference_names"] = {key.hex: name for key, name in get_reference_names(batch, row).items()}
     if model is CalendarEvent and any(row[name] != previous_row[name] for name in OUTCOME_COLUMNS):
         row["outcome_received_at"] = batch.current_time if row["outcome"] else None
     check_row(batch, model, row, changes)
@@ -52,7 +52,8 @@ def apply_mutation(batch: PushBatch, mutation: Mutation) -> Row:
     applied_mutation = {
         "id": mutation.mutation_id,
         "entity_id": mutation.entity_id,
-        "column_names": list(changes),
+        # No replay is older than the creation of its row, so a creation supersedes nothing.
+        "column_names": list(changes) if stored_row else [],
         "applied_at": min(mutation.applied_at or batch.current_time, batch.current_time),
     }
     batch.put_row(AppliedMutation, applied_mutation)
@@ -100,8 +101,7 @@ def get_reference_names(batch: PushBatch, incident: Row) -> dict[UUID, str]:
 
 
 def build_revision(batch: PushBatch, mutation: Mutation, incident: Row) -> Row:
-    # The keys are strings once the row has been stored as JSON.
-    names_at_receipt = {UUID(str(key)): name for key, name in incident["reference_names"].items()}
+    names_at_receipt = {UUID(key): name for key, name in incident["reference_names"].items()}
     attachments = sorted(batch.list_current_attachments(incident["id"]), key=itemgetter("created_at", "id"))
     snapshot = build_snapshot(incident, get_reference_names(batch, incident) | names_at_receipt, attachments)
     return {

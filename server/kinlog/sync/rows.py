@@ -1,19 +1,21 @@
 """Bulk reads and writes of workspace rows.
 
 A batch holds hundreds of rows, and ORM objects cost more than the queries do. Rows are therefore
-plain dictionaries, and travel to and from PostgreSQL as one JSON value per table.
+plain dictionaries.
 """
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable
 from functools import cache
-from typing import Any
+from operator import itemgetter
+from typing import Any, cast
 from uuid import UUID
 
+import psycopg
+from psycopg import sql
 from pydantic.alias_generators import to_camel
-from pydantic_core import to_json
-from sqlalchemy import JSON, ColumnElement, Select, Text, Uuid, any_, bindparam, cast, column, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
+from sqlalchemy import ColumnElement, any_, literal, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.types import NullType
 
 from kinlog.models.attachments import Attachment
 from kinlog.models.calendar import CalendarEvent
@@ -24,8 +26,6 @@ from kinlog.sync import records
 
 # Values by column name.
 Row = dict[str, Any]
-# The JSON form of a schema in RECORD_SCHEMAS.
-RecordJson = dict[str, Any]
 
 # A table's name is its entityType in the API.
 EDITABLE_MODELS: dict[str, type[EditableRow]] = {
@@ -48,40 +48,45 @@ RECORD_SCHEMAS: dict[type[SyncedRow], type[records.SyncedRecord]] = {
 
 
 def match_ids(id_column: InstrumentedAttribute[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
-    """Equivalent to IN, with one bound parameter for any number of `ids`."""
-    return id_column == any_(literal(list(ids), ARRAY(Uuid)))
+    """Equivalent to IN. An array literal binds several times faster than a list of `ids`."""
+    array_literal = "{" + ",".join(row_id.hex for row_id in ids) + "}"
+    # NullType leaves the parameter untyped; PostgreSQL would cast a text parameter again for every row.
+    return id_column == any_(literal(array_literal, NullType()))
 
 
 def load_rows(
     session: Session, model: type[WorkspaceRow], workspace_id: UUID, condition: ColumnElement[bool]
 ) -> list[Row]:
     statement = select(model.__table__).where(model.workspace_id == workspace_id, condition)
-    return [dict(row) for row in session.execute(statement).mappings()]
+    result = session.execute(statement)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, values, strict=True)) for values in result.all()]
 
 
-@cache
-def build_upsert_statement(model: type[WorkspaceRow]) -> Insert:
+def copy_rows(session: Session, model: type[WorkspaceRow], rows: Iterable[Row]) -> None:
+    """Insert `rows` with a binary COPY, which PostgreSQL stores while later rows are still being encoded."""
+    connection = session.connection()
     columns = model.__table__.columns
-    source = (
-        func.json_to_recordset(cast(bindparam("rows_json", type_=Text), JSON))
-        .table_valued(*(column(table_column.name, table_column.type) for table_column in columns))
-        .render_derived(with_types=True)
+    statement = sql.SQL("COPY {} ({}) FROM STDIN (FORMAT BINARY)").format(
+        sql.Identifier(model.__tablename__), sql.SQL(", ").join(map(sql.Identifier, columns.keys()))
     )
-    statement = insert(model).from_select(columns.keys(), select(source))
-    return statement.on_conflict_do_update(index_elements=list(model.__table__.primary_key), set_=statement.excluded)
-
-
-def save_rows(session: Session, model: type[WorkspaceRow], rows: Sequence[Row]) -> None:
-    session.connection().execute(build_upsert_statement(model), {"rows_json": to_json(rows).decode()})
+    get_values = itemgetter(*columns.keys())
+    driver_connection = cast(psycopg.Connection, connection.connection.driver_connection)
+    with driver_connection.cursor() as cursor, cursor.copy(statement) as copy:
+        copy.set_types([column.type.compile(connection.dialect).lower().partition("(")[0] for column in columns])
+        for row in rows:
+            copy.write_row(get_values(row))
 
 
 @cache
-def select_record_columns(model: type[SyncedRow]) -> Select[Any]:
-    return select(*(getattr(model, name).label(to_camel(name)) for name in RECORD_SCHEMAS[model].model_fields))
+def list_record_columns(model: type[SyncedRow]) -> list[tuple[str, str]]:
+    """Return the name and the JSON key of each column in the record schema of `model`."""
+    return [(name, to_camel(name)) for name in RECORD_SCHEMAS[model].model_fields]
 
 
-def load_records(
-    session: Session, model: type[SyncedRow], workspace_id: UUID, condition: ColumnElement[bool]
-) -> list[RecordJson]:
-    matching_rows = select_record_columns(model).where(model.workspace_id == workspace_id, condition).subquery()
-    return session.scalar(select(func.json_agg(matching_rows.table_valued()))) or []
+def build_record(model: type[SyncedRow], row: Row) -> dict[str, Any]:
+    """Return the JSON keys and values of the record schema of `model`, without validating them again."""
+    if model is Attachment:
+        attachment = Attachment(**row)
+        row = row | {"remote_id": attachment.remote_id, "upload_state": attachment.upload_state}
+    return {key: row[name] for name, key in list_record_columns(model)}

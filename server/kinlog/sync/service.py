@@ -1,6 +1,5 @@
-"""Push and pull. Both return their response schema as a dictionary, because the records are already JSON."""
+"""Push and pull. Both return their response schema as a dictionary, which avoids a model per record."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
@@ -16,7 +15,7 @@ from kinlog.models.sync import AppliedMutation
 from kinlog.sync.batch import PushBatch
 from kinlog.sync.mutations import apply_mutation
 from kinlog.sync.replay import is_redundant_creation
-from kinlog.sync.rows import EDITABLE_MODELS, RECORD_SCHEMAS, RecordJson, load_records, match_ids
+from kinlog.sync.rows import EDITABLE_MODELS, RECORD_SCHEMAS, build_record, load_rows
 from kinlog.sync.rules import MutationRejectedError
 from kinlog.sync.schemas import InvalidMutation, Mutation, MutationStatus
 
@@ -35,8 +34,8 @@ def push_mutations(
     batch.load_rows()
     results = [process_mutation(batch, mutation) for mutation in mutations]
     batch.save_changed_rows()
-    for result, record in zip(results, load_mutated_records(session, locked_workspace.id, mutations), strict=True):
-        result["record"] = record
+    for result, mutation in zip(results, mutations, strict=True):
+        result["record"] = find_mutated_record(session, batch, mutation)
     return results
 
 
@@ -70,20 +69,17 @@ def describe_rejection(code: ErrorCode, field_names: list[str]) -> dict[str, Any
     return {"status": MutationStatus.REJECTED, "errorCode": code, "errorFields": field_names}
 
 
-def load_mutated_records(
-    session: Session, workspace_id: UUID, mutations: Sequence[Mutation | InvalidMutation]
-) -> list[RecordJson | None]:
-    ids_by_entity_type = defaultdict(list)
-    for mutation in mutations:
-        if mutation.entity_id:
-            ids_by_entity_type[mutation.entity_type].append(mutation.entity_id)
-    records: dict[tuple[str | None, str], RecordJson] = {
-        (entity_type, record["id"]): record
-        for entity_type, model in EDITABLE_MODELS.items()
-        if entity_type in ids_by_entity_type
-        for record in load_records(session, model, workspace_id, match_ids(model.id, ids_by_entity_type[entity_type]))
-    }
-    return [records.get((mutation.entity_type, str(mutation.entity_id))) for mutation in mutations]
+def find_mutated_record(
+    session: Session, batch: PushBatch, mutation: Mutation | InvalidMutation
+) -> dict[str, Any] | None:
+    if mutation.entity_type not in EDITABLE_MODELS or mutation.entity_id is None:
+        return None
+    model = EDITABLE_MODELS[mutation.entity_type]
+    if isinstance(mutation, InvalidMutation):
+        row = next(iter(load_rows(session, model, batch.workspace_id, model.id == mutation.entity_id)), None)
+    else:
+        row = batch.find_row(model, mutation.entity_id)
+    return build_record(model, row) if row else None
 
 
 def pull_changes(session: Session, workspace_id: UUID, since: int) -> dict[str, Any]:
@@ -92,9 +88,9 @@ def pull_changes(session: Session, workspace_id: UUID, since: int) -> dict[str, 
     workspace = session.get_one(Workspace, workspace_id)
     next_cursor = min(since + PULL_PAGE_VERSION_COUNT, workspace.sync_version)
     changes: list[dict[str, Any]] = [
-        {"entityType": model.__tablename__, "record": record}
+        {"entityType": model.__tablename__, "record": build_record(model, row)}
         for model in (RECORD_SCHEMAS if since < next_cursor else ())
-        for record in load_records(session, model, workspace_id, model.sync_version.between(since + 1, next_cursor))
+        for row in load_rows(session, model, workspace_id, model.sync_version.between(since + 1, next_cursor))
     ]
     changes.sort(key=lambda change: change["record"]["syncVersion"])
     is_last_page = since < next_cursor == workspace.sync_version

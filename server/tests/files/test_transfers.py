@@ -110,6 +110,13 @@ def test_pending_file_is_not_found(owner_client, attachment):
     assert owner_client.get(f"/files/{attachment['id']}").status_code == 404
 
 
+def test_file_missing_from_storage_is_not_found(owner_client, incident_id, settings):
+    attachment = create_attachment(owner_client, incident_id)
+    list_stored_files(settings)[0].unlink()
+
+    assert owner_client.get(f"/files/{attachment['id']}").status_code == 404
+
+
 def test_coparent_cannot_upload_to_a_private_attachment(coparent_client, attachment):
     assert upload_file(coparent_client, attachment["id"], CONTENT).status_code == 404
 

@@ -5,6 +5,11 @@ import { encodeHex } from "@/domain/hex";
 
 import type { FileStore } from "./types";
 
+/** `totalBytes` is -1 for a response without Content-Length. */
+function getFraction(transferredBytes: number, totalBytes: number): number {
+  return totalBytes > 0 ? transferredBytes / totalBytes : 0;
+}
+
 export function openNativeFileStore(userId: string): FileStore {
   const permanentDirectory = new Directory(Paths.document, "users", userId);
   const cacheDirectory = new Directory(Paths.cache, "users", userId);
@@ -79,7 +84,7 @@ export function openNativeFileStore(userId: string): FileStore {
         mimeType: multipart?.mime,
         parameters: multipart?.fields,
         onProgress: ({ bytesSent, totalBytes }) =>
-          onProgress?.(bytesSent / totalBytes),
+          onProgress?.(getFraction(bytesSent, totalBytes)),
       }),
     async downloadFile(path, { url, headers, onProgress, signal }) {
       await File.downloadFileAsync(url, prepareFile(path), {
@@ -87,7 +92,7 @@ export function openNativeFileStore(userId: string): FileStore {
         signal,
         idempotent: true,
         onProgress: ({ bytesWritten, totalBytes }) =>
-          onProgress?.(bytesWritten / totalBytes),
+          onProgress?.(getFraction(bytesWritten, totalBytes)),
       });
     },
   };
