@@ -5,14 +5,10 @@ import { FormScreen } from "@/components/FormScreen";
 import { Section } from "@/components/Section";
 import { FormTextField } from "@/components/TextField";
 import { EMAIL_INPUT_PROPS } from "@/constants/inputProps";
-import { CONTACT_RELATIONS, RELATION_LABELS } from "@/domain/family/contacts";
+import { listOptions } from "@/domain/calendar/labels";
+import { RELATION_LABELS } from "@/domain/family/contacts";
 import { useContactEditor } from "@/hooks/family/useContactEditor";
 import type { ScreenProps } from "@/types/navigation";
-
-const RELATION_OPTIONS = CONTACT_RELATIONS.map((relation) => ({
-  id: relation,
-  name: RELATION_LABELS[relation],
-}));
 
 export function ContactEditorScreen({
   route,
@@ -40,7 +36,7 @@ export function ContactEditorScreen({
           control={control}
           name="relation"
           label="Relation"
-          options={RELATION_OPTIONS}
+          options={listOptions(RELATION_LABELS)}
         />
       </Section>
       <Section title="How to reach them">

@@ -20,7 +20,7 @@ export function DocumentEditorScreen({
   const { control } = editor.form;
   return (
     <FormScreen
-      title={isNew ? "New document" : "Edit document"}
+      title="Document"
       isSaving={editor.isSaving || editor.isImporting}
       onSave={editor.handleSave}
       onClose={editor.handleClose}

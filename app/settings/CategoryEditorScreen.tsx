@@ -18,7 +18,7 @@ export function CategoryEditorScreen({
   const { control } = editor.form;
   return (
     <FormScreen
-      title={category ? "Edit category" : "New category"}
+      title="Category"
       isSaving={editor.isSaving}
       onSave={editor.handleSave}
       onClose={editor.handleClose}

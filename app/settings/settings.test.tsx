@@ -88,6 +88,23 @@ test("the email switch stays on when the server cannot be reached", async () => 
   expect(screen.getByRole("switch", { name: EMAIL_SWITCH_NAME })).toBeChecked();
 });
 
+test("the email switch shows a change made on another device", async () => {
+  const { adapters } = await renderSignedInApp();
+  adapters.server.setHandler("GET /me", () => ({
+    ...TEST_SESSION.user,
+    emailNotificationsEnabled: false,
+  }));
+
+  await pressButton("Settings");
+
+  expect(
+    await screen.findByRole("switch", {
+      name: EMAIL_SWITCH_NAME,
+      checked: false,
+    }),
+  ).toBeVisible();
+});
+
 test("the email switch is disabled offline", async () => {
   const { adapters } = await openSettings();
 

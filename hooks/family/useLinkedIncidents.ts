@@ -4,12 +4,11 @@ import type { IncidentFilter } from "@/domain/incidents/filter";
 import type { IncidentSummary } from "@/domain/incidents/summary";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
+import { useTimelineNavigation } from "@/hooks/navigation/useTimelineNavigation";
 import {
   countIncidents,
   listIncidents,
 } from "@/services/database/queries/incidents";
-
-import { useTimelineNavigation } from "./useTimelineNavigation";
 
 const MAX_INCIDENT_COUNT = 5;
 

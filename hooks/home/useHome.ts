@@ -3,9 +3,9 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { toCalendarDate } from "@/domain/dates";
 import { useCurrentTime } from "@/hooks/data/useCurrentTime";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
-import { useTimelineNavigation } from "@/hooks/family/useTimelineNavigation";
 import { useUnreadCount } from "@/hooks/messages/useUnreadCount";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
+import { useTimelineNavigation } from "@/hooks/navigation/useTimelineNavigation";
 import { useSyncIndicator } from "@/hooks/sync/useSyncIndicator";
 import {
   getHomeSummary,

@@ -10,8 +10,8 @@ import type {
 import { getWeeksRange, listWeeks } from "@/domain/insights/weeks";
 import { useCurrentTime } from "@/hooks/data/useCurrentTime";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
-import { useTimelineNavigation } from "@/hooks/family/useTimelineNavigation";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
+import { useTimelineNavigation } from "@/hooks/navigation/useTimelineNavigation";
 import { useActionMenu } from "@/hooks/ui/useActionMenu";
 import {
   countMessagesByWeek,

@@ -1,8 +1,12 @@
+import { useQuery } from "@tanstack/react-query";
+
 import { useAdapters } from "@/context/AdaptersContext";
 import { useIsOnline } from "@/context/ConnectivityContext";
 import { useSession } from "@/context/SessionContext";
+import { useWorkspace } from "@/context/WorkspaceContext";
 import { useProfileUpdate } from "@/hooks/auth/useProfileUpdate";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
+import { getProfile } from "@/services/api/generated";
 import { showErrorToast } from "@/services/toasts";
 import type { UserResponse } from "@/types/api";
 
@@ -20,9 +24,16 @@ type SettingsState = {
 
 export function useSettings(): SettingsState {
   const navigation = useAppNavigation();
+  const { api } = useWorkspace();
+  const { user: storedUser } = useSession();
   const profileUpdate = useProfileUpdate();
+  // Another device may have changed the profile since this one stored it.
+  const profileQuery = useQuery({
+    queryKey: ["profile", storedUser],
+    queryFn: async () => (await getProfile({ client: api.client })).data,
+  });
   return {
-    user: useSession().user,
+    user: profileQuery.data ?? storedUser,
     appVersion: useAdapters().system.appVersion,
     isOnline: useIsOnline(),
     isSavingProfile: profileUpdate.isPending,
@@ -33,7 +44,7 @@ export function useSettings(): SettingsState {
     handleEmailNotificationsChange: (emailNotificationsEnabled) =>
       profileUpdate.mutate(
         { emailNotificationsEnabled },
-        { onError: showErrorToast },
+        { onSuccess: () => profileQuery.refetch(), onError: showErrorToast },
       ),
   };
 }

@@ -31,7 +31,12 @@ function listCategoryGroups(
   dateRange: DateRange,
 ): CategoryGroup[] {
   const rows = database
-    .select({ id: incidents.categoryId, name: categories.name, count: count() })
+    .select({
+      id: incidents.categoryId,
+      name: categories.name,
+      colour: categories.colour,
+      count: count(),
+    })
     .from(incidents)
     .leftJoin(categories, eq(categories.id, incidents.categoryId))
     .where(buildIncidentCondition({ dateRange }))
@@ -44,6 +49,7 @@ function listCategoryGroups(
     const group = groupsByName.get(normalizeCategoryName(name));
     groupsByName.set(normalizeCategoryName(name), {
       name: group?.name ?? name,
+      colour: group?.colour ?? row.colour,
       count: (group?.count ?? 0) + row.count,
       filter: {
         dateRange,
