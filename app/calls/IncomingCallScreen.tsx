@@ -23,7 +23,8 @@ export function IncomingCallScreen({
   isCameraDenied,
   onOpenSettings,
 }: IncomingCallScreenProps): ReactNode {
-  const { handleAccept, handleDecline } = useIncomingCall(session);
+  const { areControlsDisabled, handleAccept, handleDecline } =
+    useIncomingCall(session);
   const { mode } = session.details;
   return (
     <CallLayout
@@ -34,6 +35,7 @@ export function IncomingCallScreen({
             icon="phone-hangup"
             caption="Decline"
             variant="negative"
+            isDisabled={areControlsDisabled}
             onPress={handleDecline}
           />
           {mode === "video" && (
@@ -41,6 +43,7 @@ export function IncomingCallScreen({
               icon="video-off"
               caption="Voice only"
               accessibilityLabel="Answer with voice only"
+              isDisabled={areControlsDisabled}
               onPress={() => handleAccept("voice")}
             />
           )}
@@ -48,6 +51,7 @@ export function IncomingCallScreen({
             icon={mode === "video" ? "video" : "phone"}
             caption="Accept"
             variant="positive"
+            isDisabled={areControlsDisabled}
             onPress={() => handleAccept(mode)}
           />
         </CallControlRow>

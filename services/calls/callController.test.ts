@@ -105,6 +105,17 @@ test("muting while the microphone opens mutes it", async () => {
   expect(adapter.openStreams[0].getAudioTracks()[0].enabled).toBe(false);
 });
 
+test("the peer is told when the microphone is muted", async () => {
+  const { server, session } = await createConnectedDevice();
+
+  session.localMedia.toggleMute();
+
+  expect(server.receivedFrames.at(-1)).toMatchObject({
+    type: "call.media",
+    isMuted: true,
+  });
+});
+
 test("a microphone that fails to open is reported as a failure", async () => {
   const { adapter, server, session } = await createRingingDevice();
   jest.spyOn(adapter, "getUserMedia").mockRejectedValue(new Error("in use"));

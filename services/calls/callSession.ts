@@ -220,6 +220,7 @@ export class CallSession {
             connectedAtMs: this.state.connectedAtMs ?? Date.now(),
           });
           this.enterPhase(isConnected ? "connected" : "reconnecting");
+          this.sendMediaState();
         },
         onError: (error) => this.handleError(error),
       },
@@ -227,7 +228,8 @@ export class CallSession {
   }
 
   private sendMediaState(): void {
-    if (!this.connection) return;
+    // The server handles a socket's frames in order, so an earlier frame would delay the offer or answer.
+    if (this.state.phase !== "connected") return;
     const { callId } = this.details;
     const { isMuted, isCameraOn } = this.state.local;
     this.sendFrame({ type: "call.media", callId, isMuted, isCameraOn });

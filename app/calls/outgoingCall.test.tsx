@@ -1,0 +1,123 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { FakeCallPeer } from "@/dev/fakes/callPeer";
+import { FakeConversation } from "@/dev/fakes/conversation";
+import { createFakeAdapters } from "@/test-utils/fakeAdapters";
+import {
+  pressButton,
+  pressControl,
+  renderSignedInApp,
+  TEST_SESSION,
+} from "@/test-utils/renderApp";
+
+const CALL_BUTTON_NAME = /^Start (voice|video) call$/;
+
+async function openThread() {
+  const adapters = createFakeAdapters();
+  const conversation = new FakeConversation(adapters, TEST_SESSION.user.id);
+  await renderSignedInApp({ adapters });
+  await pressControl("tab", /Messages/);
+  await pressButton(/Daniel Reyes/);
+  await screen.findAllByRole("button", {
+    name: CALL_BUTTON_NAME,
+    disabled: false,
+  });
+  return {
+    ...adapters,
+    conversation,
+    peer: new FakeCallPeer(adapters.sockets),
+  };
+}
+
+async function placeVoiceCall() {
+  const app = await openThread();
+  await pressButton("Start voice call");
+  await screen.findByText("Calling…");
+  return app;
+}
+
+function findDisabledCallButtons() {
+  return screen.findAllByRole("button", {
+    name: CALL_BUTTON_NAME,
+    disabled: true,
+  });
+}
+
+test("the timer runs once the peer accepts", async () => {
+  const { peer } = await placeVoiceCall();
+
+  await act(async () => peer.acceptCall());
+
+  expect(await screen.findByText(/^0:(?!00)\d\d$/)).toBeVisible();
+});
+
+test("the caller is told when the peer could not be reached", async () => {
+  const { peer } = await placeVoiceCall();
+
+  await act(async () => peer.endCall("unreachable"));
+
+  expect(screen.getByText("Could not be reached")).toBeVisible();
+});
+
+test("the caller is told when the server has no TURN", async () => {
+  const { sockets, peer } = await placeVoiceCall();
+
+  await act(async () =>
+    sockets.pushFrame({
+      type: "error",
+      code: "calls_unavailable",
+      detail: "",
+      callId: peer.callId,
+      clientMessageId: null,
+    }),
+  );
+
+  expect(screen.getByText(/Calls aren't available/)).toBeVisible();
+});
+
+test("the call buttons are disabled under the offline banner", async () => {
+  const { system } = await openThread();
+
+  act(() => system.setOnline(false));
+
+  expect(screen.getByText("You're offline")).toBeVisible();
+  expect(await findDisabledCallButtons()).toHaveLength(2);
+});
+
+test("the call buttons are disabled when the peer turns calls off", async () => {
+  const { sockets, conversation } = await openThread();
+
+  conversation.peer.callsEnabled = false;
+  sockets.pushFrame({
+    type: "conversation.updated",
+    conversation: conversation.buildResponse(),
+  });
+
+  expect(await findDisabledCallButtons()).toHaveLength(2);
+});
+
+test("a denied microphone is explained and places no call", async () => {
+  const { calls, sockets } = await openThread();
+  calls.deniedPermissions.add("microphone");
+
+  await pressButton("Start voice call");
+
+  expect(
+    await screen.findByText("Calls need the microphone"),
+  ).toBeOnTheScreen();
+  expect(sockets.listReceivedFrames("call.invite")).toEqual([]);
+});
+
+test("a denied camera offers a voice call", async () => {
+  const { calls, sockets } = await openThread();
+  calls.deniedPermissions.add("camera");
+
+  await pressButton("Start video call");
+  await pressButton("Use voice only");
+
+  await waitFor(() =>
+    expect(sockets.listReceivedFrames("call.invite")).toMatchObject([
+      { mode: "voice" },
+    ]),
+  );
+});
