@@ -85,13 +85,10 @@ test("the call buttons are disabled under the offline banner", async () => {
 });
 
 test("the call buttons are disabled when the peer turns calls off", async () => {
-  const { sockets, conversation } = await openThread();
+  const { conversation } = await openThread();
 
   conversation.peer.callsEnabled = false;
-  sockets.pushFrame({
-    type: "conversation.updated",
-    conversation: conversation.buildResponse(),
-  });
+  conversation.addMessage({ type: "system", systemEvent: "calls_disabled" });
 
   expect(await findDisabledCallButtons()).toHaveLength(2);
 });

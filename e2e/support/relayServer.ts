@@ -1,55 +1,24 @@
-import { spawn, type SpawnOptions } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
 import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
-import { type AddressInfo, connect, createServer } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { findProgram } from "./environment";
-import { test as base, expect } from "./fixtures";
-
-const LOOPBACK_ADDRESS = "127.0.0.1";
-const STARTUP_TIMEOUT_MS = 120_000;
+import { test as base } from "./fixtures";
+import {
+  findFreePort,
+  LOOPBACK_ADDRESS,
+  startApiServer,
+  startProcess,
+  STARTUP_TIMEOUT_MS,
+  waitForPort,
+} from "./processes";
 
 type RelayServer = {
   apiUrl: string;
   startCoturn(): void;
   stopCoturn(): Promise<unknown>;
 };
-
-async function findFreePort() {
-  const server = createServer().listen(0, LOOPBACK_ADDRESS);
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), "close");
-  return port;
-}
-
-function waitForPort(port: number) {
-  return expect(async () => {
-    const socket = connect(port, LOOPBACK_ADDRESS);
-    await once(socket, "connect");
-    socket.destroy();
-  }).toPass({ timeout: STARTUP_TIMEOUT_MS });
-}
-
-/** Returns a function that stops the process. */
-function startProcess(
-  program: string,
-  programArguments: string[],
-  options?: SpawnOptions,
-) {
-  const child = spawn(program, programArguments, {
-    stdio: "ignore",
-    ...options,
-  });
-  const exit = once(child, "exit");
-  return () => {
-    child.kill();
-    return exit;
-  };
-}
 
 /** The shipped configuration, changed only to listen and relay on loopback. */
 async function writeCoturnConfiguration(
@@ -85,39 +54,29 @@ export const test = base.extend<object, { relayServer: RelayServer }>({
         throw new Error("turnserver is not on PATH, and CI requires it");
 
       const directory = await mkdtemp(path.join(tmpdir(), "kinlog-coturn-"));
-      const [turnPort, apiPort] = await Promise.all([
-        findFreePort(),
-        findFreePort(),
-      ]);
+      const turnPort = await findFreePort();
       const secret = randomUUID();
       const coturnArguments = [
         "-c",
         await writeCoturnConfiguration(directory, turnPort, secret),
       ];
       let stopCoturn = startProcess(coturnPath, coturnArguments);
-      const stopApi = startProcess(
-        "poetry",
-        ["run", "python", "-m", "dev", "--temporary", `--port=${apiPort}`],
-        {
-          cwd: "server",
-          env: {
-            ...process.env,
-            TURN_URL: `turn:${LOOPBACK_ADDRESS}:${turnPort}`,
-            TURN_SECRET: secret,
-          },
-        },
-      );
       try {
-        await Promise.all([waitForPort(turnPort), waitForPort(apiPort)]);
+        await waitForPort(turnPort);
+        const { apiUrl, stopServer } = await startApiServer({
+          TURN_URL: `turn:${LOOPBACK_ADDRESS}:${turnPort}`,
+          TURN_SECRET: secret,
+        });
         await provide({
-          apiUrl: `http://${LOOPBACK_ADDRESS}:${apiPort}`,
+          apiUrl,
           startCoturn() {
             stopCoturn = startProcess(coturnPath, coturnArguments);
           },
           stopCoturn: () => stopCoturn(),
         });
+        await stopServer();
       } finally {
-        await Promise.all([stopApi(), stopCoturn()]);
+        await stopCoturn();
         await rm(directory, { recursive: true });
       }
     },
