@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { AppError } from "@/services/api/errors";
 import { pressButton, renderSignedInApp } from "@/test-utils/renderApp";
@@ -38,6 +38,26 @@ test("a new export can be shared", async () => {
       }),
     ),
   );
+});
+
+test("a download that ends in the background does not open the share sheet", async () => {
+  const adapters = createExportAdapters([buildExport({ sizeBytes: 3 })]);
+  let finishDownload: (content: Buffer) => void;
+  const download = new Promise((resolve) => (finishDownload = resolve));
+  adapters.server.setHandler("GET /files/{id}", () => download);
+  await openDataExport(adapters);
+  await pressButton("Share ZIP");
+  await screen.findByText("Downloading…");
+
+  act(() => adapters.security.setForeground(false));
+  act(() => finishDownload(Buffer.from("zip")));
+
+  await waitFor(() =>
+    expect(
+      screen.queryByText("Downloading…", { includeHiddenElements: true }),
+    ).toBeNull(),
+  );
+  expect(adapters.system.shareFile).not.toHaveBeenCalled();
 });
 
 test("an export that was left running shows its progress", async () => {

@@ -3,10 +3,14 @@ import { useEffect, useRef, useState } from "react";
 
 import type { ArchiveJobState } from "@/components/reports/ArchiveActionBar";
 import { useAdapters } from "@/context/AdaptersContext";
+import { useIsContentVisible } from "@/context/AppLockContext";
 import { useIsOnline } from "@/context/ConnectivityContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import { getErrorCodeMessage } from "@/services/api/errorMessages";
-import { downloadGeneratedFile } from "@/services/reports/generatedFiles";
+import {
+  downloadGeneratedFile,
+  type GeneratedFile,
+} from "@/services/reports/generatedFiles";
 import { showErrorToast } from "@/services/toasts";
 import type { ExportResponse } from "@/types/api";
 
@@ -20,6 +24,12 @@ export function useArchiveJob(
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
+  const isContentVisible = useIsContentVisible();
+  const isContentVisibleRef = useRef(isContentVisible);
+  useEffect(() => {
+    isContentVisibleRef.current = isContentVisible;
+  }, [isContentVisible]);
+
   const download = useMutation({
     mutationFn(finishedJob: ExportResponse) {
       controllerRef.current = new AbortController();
@@ -31,6 +41,12 @@ export function useArchiveJob(
     },
   });
 
+  // A long download can end after the app locks, and the share sheet would open above the lock screen.
+  function shareIfVisible(file: GeneratedFile): void {
+    if (isContentVisibleRef.current)
+      system.shareFile(file).catch(showErrorToast);
+  }
+
   return {
     job,
     failureMessage: job?.errorCode
@@ -40,7 +56,7 @@ export function useArchiveJob(
     isOnline: useIsOnline(),
     onShare: (finishedJob) =>
       download.mutate(finishedJob, {
-        onSuccess: (file) => system.shareFile(file).catch(showErrorToast),
+        onSuccess: shareIfVisible,
         onError: showErrorToast,
       }),
   };

@@ -10,6 +10,8 @@ from pillow_heif import register_heif_opener
 
 IMAGE_FORMATS = ["JPEG", "PNG", "HEIF", "AVIF", "WEBP", "GIF", "BMP", "TIFF"]
 MAX_PAGE_SIZE_PIXELS = (1600, 2000)
+# Bounds the worker's memory: a small file can declare a huge image.
+MAX_DECODED_PIXEL_COUNT = 70_000_000
 JPEG_QUALITY = 85
 # A scrolling screenshot would be illegible on one page, so it is cut into overlapping pages.
 MAX_PAGE_ASPECT_RATIO = 2.5
@@ -23,6 +25,8 @@ def decode_image(source_path: Path) -> Image.Image:
     with Image.open(source_path, formats=IMAGE_FORMATS) as source_image:
         # Lets the JPEG decoder skip resolution that the page cannot show.
         source_image.draft(None, MAX_PAGE_SIZE_PIXELS)
+        if source_image.width * source_image.height > MAX_DECODED_PIXEL_COUNT:
+            raise Image.DecompressionBombError(f"size={source_image.size} exceeds {MAX_DECODED_PIXEL_COUNT} pixels")
         return convert_to_srgb(ImageOps.exif_transpose(source_image))
 
 

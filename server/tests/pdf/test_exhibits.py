@@ -91,6 +91,10 @@ def test_scrolling_screenshot_is_split_into_pages(convert_content):
     assert len(convert_content(encode_image(Image.new("RGB", (100, 900)), "PNG")).pages) == 4
 
 
+def test_image_with_too_many_pixels_is_not_decoded(convert_content):
+    assert convert_content(encode_image(Image.new("1", (9000, 9000)), "PNG")).pages == []
+
+
 def test_photo_metadata_is_not_in_the_pdf(render_exhibit):
     assert GPS_AREA_NAME.encode() not in render_exhibit(encode_gps_photo()).content
 
