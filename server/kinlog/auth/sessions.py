@@ -6,12 +6,19 @@ from datetime import datetime
 from uuid import UUID
 
 from itsdangerous import BadData, URLSafeSerializer
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from kinlog.core.errors import ErrorCode, NotFoundError, UnauthenticatedError
 from kinlog.core.settings import Settings
 from kinlog.models.accounts import User, UserSession, Workspace
+
+# Built once, because it runs for every request and socket frame.
+SELECT_SESSION_WORKSPACE_ID = (
+    select(Workspace.id)
+    .join(UserSession, UserSession.user_id == Workspace.owner_id)
+    .where(UserSession.id == bindparam("session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -63,11 +70,7 @@ def authenticate_token(session: Session, settings: Settings, token: str) -> Auth
     claims = parse_token(settings, token)
     if claims is None:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "token signature is invalid")
-    workspace_id = session.scalar(
-        select(Workspace.id)
-        .join(UserSession, UserSession.user_id == Workspace.owner_id)
-        .where(UserSession.id == claims.session_id)
-    )
+    workspace_id = session.scalar(SELECT_SESSION_WORKSPACE_ID, {"session_id": claims.session_id})
     if workspace_id is not None:
         return AuthenticatedUser(id=claims.user_id, workspace_id=workspace_id, session_id=claims.session_id)
     if session.scalar(select(User.erased_at).filter_by(id=claims.user_id)):

@@ -2,12 +2,27 @@ import hashlib
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case, delete
+from sqlalchemy import bindparam, case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from kinlog.core.errors import ErrorCode, RateLimitedError
 from kinlog.models.rate_limits import RateLimitCounter
+
+# Built once, because it runs for every message.
+IS_EXPIRED = RateLimitCounter.expires_at <= bindparam("current_time")
+INCREMENT_COUNTER = (
+    insert(RateLimitCounter)
+    .values(key_hash=bindparam("key"), request_count=1, expires_at=bindparam("window_end"))
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.key_hash],
+        set_={
+            "request_count": case((IS_EXPIRED, 1), else_=RateLimitCounter.request_count + 1),
+            "expires_at": case((IS_EXPIRED, bindparam("window_end")), else_=RateLimitCounter.expires_at),
+        },
+    )
+    .returning(RateLimitCounter.request_count)
+)
 
 
 @dataclass(frozen=True)
@@ -38,21 +53,8 @@ class RateLimiter:
 
 def increment_counter(session: Session, limit: RateLimit, subject: object, current_time: datetime) -> int:
     key_hash = hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
-    expires_at = current_time + limit.window
-    is_expired = RateLimitCounter.expires_at <= current_time
-    statement = (
-        insert(RateLimitCounter)
-        .values(key_hash=key_hash, request_count=1, expires_at=expires_at)
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key_hash],
-            set_={
-                "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
-                "expires_at": case((is_expired, expires_at), else_=RateLimitCounter.expires_at),
-            },
-        )
-        .returning(RateLimitCounter.request_count)
-    )
-    return session.execute(statement).scalar_one()
+    parameters = {"key": key_hash, "current_time": current_time, "window_end": current_time + limit.window}
+    return session.connection().execute(INCREMENT_COUNTER, parameters).scalar_one()
 
 
 def delete_expired_counters(session: Session, current_time: datetime) -> None:

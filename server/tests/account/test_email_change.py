@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.conversations.builders import create_invite
 from tests.sync.builders import create_incident, pull_records
 
 OLD_EMAIL = "owner@example.com"
@@ -132,3 +133,13 @@ def test_code_requests_are_limited_per_user(owner_client):
     statuses = [request_change_code(owner_client, f"user{index}@example.com").status_code for index in range(6)]
 
     assert statuses == [204] * 5 + [429]
+
+
+@pytest.mark.parametrize("path", ["/invites/preview", "/invites/accept"])
+def test_invite_that_is_sent_after_the_change_hides_the_new_address(owner_client, code, coparent_client, path):
+    confirm_change(owner_client, code).raise_for_status()
+    invite = create_invite(owner_client, "coparent@example.com")
+
+    response = coparent_client.post(path, json={"code": invite["code"]}).raise_for_status()
+
+    assert NEW_EMAIL not in response.text

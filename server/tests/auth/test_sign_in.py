@@ -87,6 +87,16 @@ def test_code_requests_are_limited_per_email(anonymous_client):
     assert statuses == [204] * 5 + [429]
 
 
+def test_code_request_limit_starts_again_after_its_window(anonymous_client, runtime):
+    for _ in range(6):
+        request_code(anonymous_client)
+    runtime.clock.advance_time(timedelta(minutes=15))
+
+    statuses = [request_code(anonymous_client).status_code for _ in range(6)]
+
+    assert statuses == [204] * 5 + [429]
+
+
 def test_code_requests_are_limited_per_client_address(anonymous_client):
     statuses = [request_code(anonymous_client, f"user{index}@example.com").status_code for index in range(31)]
 
