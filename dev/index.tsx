@@ -3,7 +3,6 @@ import "@expo/metro-runtime";
 import { App } from "@/app/App";
 import { registerRootComponent } from "expo";
 
-
 import { createBrowserAdapters } from "./browser/adapters";
 import { API_PORT } from "./ports";
 

@@ -5,7 +5,6 @@ import {
 } from "@/services/database/database";
 import type { Database as SqlJsDatabase, SqlValue, Statement } from "sql.js";
 
-
 /** Runs sql.js behind Drizzle's expo-sqlite driver, so that every platform uses the same driver. */
 export function wrapSqlJsDatabase(
   sqlite: SqlJsDatabase,

@@ -1,4 +1,3 @@
-
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
 import type { DateTimePickerProps } from "@/services/device/dateTimePicker/types";

@@ -1,4 +1,3 @@
-
 import { encodeHex } from "@/domain/hex";
 import type { FileStore, UploadRequest } from "@/services/device/files/types";
 import axios from "axios";

@@ -3,7 +3,6 @@ import { parseISO } from "date-fns";
 import type { ReactNode } from "react";
 import { TextInput } from "react-native";
 
-
 /** Confirms the ISO 8601 text that a test enters. */
 export function FakeDateTimePicker({
   onConfirm,

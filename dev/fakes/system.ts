@@ -1,4 +1,3 @@
-
 import type { SystemAdapter } from "@/services/device/system/types";
 import { Emitter } from "@/services/emitter";
 import { randomUUID } from "node:crypto";

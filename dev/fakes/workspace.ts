@@ -1,4 +1,3 @@
-
 import { createApiClient } from "@/services/api/client";
 import type { Database } from "@/services/database/database";
 import journal from "@/services/database/migrations/meta/_journal.json";

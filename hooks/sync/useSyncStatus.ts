@@ -10,6 +10,8 @@ import {
   getErrorMessage,
 } from "@/services/api/errorMessages";
 import type { Database } from "@/services/database/database";
+import { listCategories } from "@/services/database/queries/categories";
+import { findChild } from "@/services/database/queries/family";
 import { findRecord } from "@/services/database/recordTables";
 import { listUnsyncedRecords } from "@/services/sync/unsyncedRecords";
 import type { UploadProgress } from "@/types/files";
@@ -71,11 +73,12 @@ export function useSyncStatus(): SyncStatusState {
         return navigation.navigate("IncidentDetail", { incidentId: id });
       case "category":
         return navigation.navigate("CategoryEditor", {
+          categories: listCategories(database),
           category: findRecord(database, entityType, id),
         });
       case "child":
         return navigation.navigate("ChildEditor", {
-          child: findRecord(database, entityType, id),
+          child: findChild(database, id),
         });
       case "contact":
         return navigation.navigate("ContactEditor", {

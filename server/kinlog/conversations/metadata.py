@@ -112,8 +112,8 @@ def remux_media(source_path: Path, output_path: Path, demuxer_name: str, muxer_n
             raise ValueError("file has no audio or video stream")
         output_streams = {stream.index: output.add_stream_from_template(stream, opaque=True) for stream in streams}
         output.start_encoding()
-        for packet in source.demux(streams):
+        for packet in source.demux(*streams):
             # demux() ends each stream with an empty packet.
             if packet.size:
-                packet.stream = output_streams[packet.stream.index]
+                packet.stream = output_streams[packet.stream_index]
                 output.mux(packet)
