@@ -9,7 +9,8 @@ import { test } from "./support/relayServer";
 // One worker runs this file, so the servers start once.
 test.describe.configure({ mode: "default" });
 
-function listStatistics(page: Page, type: RTCStatsType) {
+async function listStatistics(page: Page, type: RTCStatsType) {
+  await page.waitForFunction(() => window.peerConnections.length > 0);
   return page.evaluate(async (type) => {
     const report = await window.peerConnections[0].getStats();
     return [...report.values()].filter((entry) => entry.type === type);

@@ -3,7 +3,7 @@ import json
 from PIL import Image
 from PIL.ExifTags import GPS, IFD
 
-from tests.reports.builders import encode_image
+from tests.pdf.builders import encode_image
 
 POSITION = {
     GPS.GPSLatitudeRef: "N",

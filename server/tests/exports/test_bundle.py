@@ -3,7 +3,8 @@ from sqlalchemy import select
 
 from kinlog.models.attachments import Attachment
 from tests.exports.builders import encode_gps_image, list_paths, read_all_entries
-from tests.reports.builders import encode_image, request_report
+from tests.pdf.builders import encode_image
+from tests.reports.builders import request_report
 from tests.sync.builders import (
     create_attachment,
     create_document,

@@ -10,7 +10,7 @@ from PIL.PngImagePlugin import PngInfo
 
 from kinlog.exports.gps_detection import has_gps_position
 from tests.exports.builders import POSITION, build_exif, encode_gps_image
-from tests.reports.builders import encode_image
+from tests.pdf.builders import encode_image
 
 pillow_heif.register_heif_opener()
 
