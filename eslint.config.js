@@ -81,7 +81,7 @@ module.exports = defineConfig([
             {
               target: "components",
               from: "context",
-              except: ["./AdaptersContext.ts"],
+              except: ["./ActionMenuContext.tsx", "./AdaptersContext.ts"],
             },
           ],
         },

@@ -1,7 +1,7 @@
-import { ActionSheetProvider } from "@expo/react-native-action-sheet";
 import type { ReactNode } from "react";
 import { Portal } from "react-native-paper";
 
+import { ActionMenuProvider } from "@/context/ActionMenuContext";
 import { AppLockProvider } from "@/context/AppLockContext";
 import { CallProvider } from "@/context/CallContext";
 import { ConfirmationProvider } from "@/context/ConfirmationContext";
@@ -21,12 +21,11 @@ function SignedInScreens(): ReactNode {
   return (
     <AppLockGate overlay={<CallOverlay />}>
       <Portal.Host>
-        {/* The custom sheet is a view, so the lock screen covers it; the native iOS sheet would stay on top. */}
-        <ActionSheetProvider useCustomActionSheet>
+        <ActionMenuProvider>
           <ConfirmationProvider>
             {user.displayName ? <RootNavigator /> : <DisplayNameScreen />}
           </ConfirmationProvider>
-        </ActionSheetProvider>
+        </ActionMenuProvider>
       </Portal.Host>
     </AppLockGate>
   );

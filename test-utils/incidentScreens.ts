@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { PickedFile } from "@/types/files";
 
@@ -36,23 +36,12 @@ export async function saveAndOpenDetail() {
   await screen.findByRole("button", { name: "Edit incident" });
 }
 
-/** Presses until the menu closes, because the action sheet ignores a press while it animates. */
-export async function selectMenuAction(name: string) {
-  await screen.findByLabelText(name);
-  await waitFor(() => {
-    const action = screen.queryByLabelText(name);
-    if (!action) return;
-    fireEvent.press(action);
-    throw new Error(`menu action name=${name} is still rendered`);
-  });
-}
-
 export async function attachFiles(
   { adapters }: RenderedApp,
   files: PickedFile[],
 ) {
   adapters.media.pickDocuments = async () => files;
   await pressButton("Add evidence");
-  await selectMenuAction("Choose a file");
+  await pressButton("Choose a file");
   await screen.findByRole("button", { name: `Open ${files[0].fileName}` });
 }

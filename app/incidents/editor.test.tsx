@@ -17,7 +17,6 @@ import {
   openOnlyIncident,
   openTimeline,
   saveAndOpenDetail,
-  selectMenuAction,
   selectRequiredFields,
 } from "@/test-utils/incidentScreens";
 import {
@@ -96,7 +95,7 @@ test("a month can be stated without a day", async () => {
   await selectRequiredFields();
 
   await pressButton("Precision: Exact time");
-  await selectMenuAction("Month only");
+  await pressButton("Month only");
   await pressButton("Previous year");
   await pressControl("radio", "Aug");
   await saveAndOpenDetail();

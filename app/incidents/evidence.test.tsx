@@ -5,11 +5,7 @@ import { MAX_FILE_SIZE_BYTES } from "@/constants/limits";
 import { createDataUri } from "@/dev/fakes/files";
 import type { VideoCameraProps } from "@/services/device/media/types";
 import { createPickedPhoto } from "@/test-utils/incidentRecords";
-import {
-  attachFiles,
-  openNewIncident,
-  selectMenuAction,
-} from "@/test-utils/incidentScreens";
+import { attachFiles, openNewIncident } from "@/test-utils/incidentScreens";
 import { pressButton } from "@/test-utils/renderApp";
 
 /** Stops at `maxSizeBytes`, then writes 1 MB of buffered frames. */
@@ -27,7 +23,7 @@ function SizeLimitedCamera({ ref, onReady }: VideoCameraProps) {
 
 async function chooseSource(label: string) {
   await pressButton("Add evidence");
-  await selectMenuAction(label);
+  await pressButton(label);
 }
 
 function findFile(fileName: string) {
@@ -53,7 +49,7 @@ test("a denied camera offers the file picker", async () => {
   await chooseSource("Take a photo");
   await screen.findByText(/access to your camera/);
 
-  await selectMenuAction("Choose a file");
+  await pressButton("Choose a file");
 
   expect(await findFile("photo.jpg")).toBeVisible();
 });
@@ -65,7 +61,7 @@ test("a denied photo library links to Settings", async () => {
   await chooseSource("Photo library");
   await screen.findByText(/access to your photos/);
 
-  await selectMenuAction("Open Settings");
+  await pressButton("Open Settings");
 
   await waitFor(() => expect(openAppSettings).toHaveBeenCalled());
 });

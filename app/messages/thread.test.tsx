@@ -26,19 +26,9 @@ async function restartAndOpenThread() {
   await openThread();
 }
 
-/** The action sheet ignores a press while it animates. */
-async function pressSheetOption(label: string) {
-  await screen.findByRole("button", { name: label });
-  await waitFor(() => {
-    const option = screen.queryByRole("button", { name: label });
-    if (option) fireEvent.press(option);
-    expect(option === null).toBe(true);
-  });
-}
-
 async function selectMenuAction(label: string) {
   await pressButton("More options");
-  await pressSheetOption(label);
+  await pressButton(label);
 }
 
 /** Jest has no layout, so the test reports what the list would. */
@@ -132,7 +122,7 @@ test("a rejected message can be sent again under the same ID", async () => {
   await pressButton("Send");
 
   await pressButton(/Not sent/);
-  await pressSheetOption("Try again");
+  await pressButton("Try again");
 
   const [firstFrame] = adapters.sockets.listReceivedFrames("message.send");
   await waitFor(() =>
@@ -258,7 +248,7 @@ test("logging a message as an incident prefills its text", async () => {
   await openThread();
 
   await pressButton(/^Daniel Reyes: Stuck at work/);
-  await pressSheetOption("Log as incident");
+  await pressButton("Log as incident");
 
   expect(
     await screen.findByDisplayValue(

@@ -10,6 +10,7 @@ import { Field } from "@/components/Field";
 import type { IconName } from "@/components/Icon";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
+import { useActionMenu } from "@/context/ActionMenuContext";
 import { toCalendarDate } from "@/domain/dates";
 import type { IncidentFormValues } from "@/domain/incidents/incidentForm";
 import {
@@ -17,7 +18,6 @@ import {
   setOccurrenceMonth,
 } from "@/domain/incidents/occurrenceInput";
 import { differsFromDeviceOffset } from "@/domain/incidents/occurrenceText";
-import { useActionMenu } from "@/hooks/ui/useActionMenu";
 import type { TimePrecision } from "@/types/api";
 
 import { MonthFields } from "./MonthFields";

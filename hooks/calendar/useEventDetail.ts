@@ -1,12 +1,12 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
+import { useActionMenu } from "@/context/ActionMenuContext";
 import { useConfirmation } from "@/context/ConfirmationContext";
 import { hasStarted } from "@/domain/calendar/outcomes";
 import { useCurrentTime } from "@/hooks/data/useCurrentTime";
 import { useLocalMutation } from "@/hooks/data/useLocalMutation";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
-import { useActionMenu } from "@/hooks/ui/useActionMenu";
 import {
   deleteEvents,
   type SeriesScope,

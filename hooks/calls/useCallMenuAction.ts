@@ -1,7 +1,7 @@
+import type { MenuAction } from "@/components/ActionMenuSheet";
 import { useConfirmation } from "@/context/ConfirmationContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import { useConversation } from "@/hooks/messages/useConversation";
-import type { MenuAction } from "@/hooks/ui/useActionMenu";
 import { updateCallSetting } from "@/services/api/generated";
 import { showErrorToast } from "@/services/toasts";
 

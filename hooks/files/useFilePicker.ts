@@ -1,12 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useState } from "react";
 import { toast } from "sonner-native";
 
+import type { MenuAction } from "@/components/ActionMenuSheet";
 import type { IconName } from "@/components/Icon";
+import { useActionMenu } from "@/context/ActionMenuContext";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
-import { type MenuAction, useActionMenu } from "@/hooks/ui/useActionMenu";
 import { importPickedFiles } from "@/services/incidents/pickedFiles";
 import { showErrorToast } from "@/services/toasts";
 import type { ImportedFile, PickedFile } from "@/types/files";
@@ -49,7 +49,6 @@ export function useFilePicker({
   const workspace = useWorkspace();
   const navigation = useAppNavigation();
   const showActionMenu = useActionMenu();
-  const [denial, setDenial] = useState<{ permission: SourcePermission }>();
   const importMutation = useMutation({
     mutationFn: async (source: FileSource) =>
       importPickedFiles(workspace, media, await source.pickFiles(), maxCount),
@@ -88,7 +87,7 @@ export function useFilePicker({
     pickFiles: () => media.pickDocuments({ maxCount, isImageOnly }),
   };
 
-  const showAlternatives = useEffectEvent((permission: SourcePermission) =>
+  function showAlternatives(permission: SourcePermission): void {
     showActionMenu(PERMISSION_DENIED_TITLES[permission], [
       {
         ...documentSource,
@@ -99,18 +98,14 @@ export function useFilePicker({
         icon: "cog-outline",
         onSelect: () => system.openAppSettings().catch(showErrorToast),
       },
-    ]),
-  );
-  // An effect, because the action sheet drops a menu that is opened before it has rendered as closed.
-  useEffect(() => {
-    if (denial) showAlternatives(denial.permission);
-  }, [denial]);
+    ]);
+  }
 
   async function openSource(source: FileSource): Promise<void> {
     const { permission } = source;
     if (!permission || (await media.requestPermission(permission)))
       importMutation.mutate(source);
-    else setDenial({ permission });
+    else showAlternatives(permission);
   }
 
   function openPicker(): void {

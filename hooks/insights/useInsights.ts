@@ -1,6 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 
+import { useActionMenu } from "@/context/ActionMenuContext";
 import { type DateRange, toCalendarDate } from "@/domain/dates";
 import type {
   IncidentGroup,
@@ -12,7 +13,6 @@ import { useCurrentTime } from "@/hooks/data/useCurrentTime";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { useTimelineNavigation } from "@/hooks/navigation/useTimelineNavigation";
-import { useActionMenu } from "@/hooks/ui/useActionMenu";
 import {
   countMessagesByWeek,
   getIncidentStatistics,

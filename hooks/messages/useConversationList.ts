@@ -5,10 +5,10 @@ import {
 } from "@tanstack/react-query";
 
 import type { ConnectionState } from "@/components/messages/ConnectionBanner";
+import { useActionMenu } from "@/context/ActionMenuContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
-import { useActionMenu } from "@/hooks/ui/useActionMenu";
 import { listInvites } from "@/services/api/generated";
 import { listConversationSummaries } from "@/services/database/queries/conversations";
 import type { InviteResponse } from "@/types/api";

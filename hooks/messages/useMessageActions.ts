@@ -1,9 +1,10 @@
+import type { MenuAction } from "@/components/ActionMenuSheet";
+import { useActionMenu } from "@/context/ActionMenuContext";
 import { useAdapters } from "@/context/AdaptersContext";
 import { useConfirmation } from "@/context/ConfirmationContext";
 import { useSocket } from "@/context/SocketContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
-import { type MenuAction, useActionMenu } from "@/hooks/ui/useActionMenu";
 import { deletePendingMessage } from "@/services/messages/drafts";
 import { buildMessageIncidentPrefill } from "@/services/messages/incidentPrefill";
 import { showErrorToast } from "@/services/toasts";

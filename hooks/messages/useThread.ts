@@ -1,10 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 
+import type { MenuAction } from "@/components/ActionMenuSheet";
+import { useActionMenu } from "@/context/ActionMenuContext";
 import { useConfirmation } from "@/context/ConfirmationContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import { useCallMenuAction } from "@/hooks/calls/useCallMenuAction";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
-import { type MenuAction, useActionMenu } from "@/hooks/ui/useActionMenu";
 import {
   closeConversation,
   reopenConversation,
