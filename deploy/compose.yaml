@@ -9,7 +9,9 @@ x-server: &server
   build: ../server
   restart: unless-stopped
   init: true
-  volumes: ["storage:/var/lib/kinlog"]
+  volumes:
+    - storage:/var/lib/kinlog
+    - account-journal:/var/lib/kinlog/account-journal
   environment:
     <<: *data-environment
     REDIS_URL: redis://redis
@@ -107,6 +109,11 @@ services:
       postgres: { condition: service_healthy }
 
 volumes:
+  account-journal:
+    driver_opts:
+      type: none
+      o: bind
+      device: ${ACCOUNT_JOURNAL_DIRECTORY:?}
   certificates:
   database:
   storage:

@@ -6,7 +6,7 @@ RUN poetry install --only main --no-root --compile
 
 FROM python:3.11-slim-bookworm
 RUN useradd --uid 10001 --create-home kinlog \
-    && install --directory --owner kinlog --mode 700 /var/lib/kinlog
+    && install --directory --owner kinlog --mode 700 /var/lib/kinlog /var/lib/kinlog/account-journal
 WORKDIR /app
 COPY --from=dependencies /app/.venv .venv
 COPY alembic.ini ./

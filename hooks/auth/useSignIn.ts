@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { useAdapters } from "@/context/AdaptersContext";
 import { useSessionState } from "@/context/SessionContext";
 import { createApiClient } from "@/services/api/client";
@@ -13,12 +15,13 @@ export function useSignIn(): EmailVerification {
   const adapters = useAdapters();
   const { storeSession } = useSessionState();
   const client = createApiClient(adapters.server);
+  const [requesterId] = useState(adapters.system.createId);
   return useEmailVerification({
-    sendCode: (email) => requestCode({ client, body: { email } }),
+    sendCode: (email) => requestCode({ client, body: { email, requesterId } }),
     async submitCode({ email, code }) {
       const { deviceName } = adapters.system;
       const previousToken = await findSuspendedToken(adapters, email);
-      const body = { email, code, deviceName, previousToken };
+      const body = { email, code, requesterId, deviceName, previousToken };
       await storeSession((await verifyCode({ client, body })).data);
     },
   });

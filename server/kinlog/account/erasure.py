@@ -2,25 +2,36 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from kinlog.account import journal
 from kinlog.adapters.storage import FileStorage
 from kinlog.conversations.erasure import erase_abandoned_conversations
+from kinlog.core.settings import Settings
 from kinlog.models.accounts import User, Workspace
 
 DELETION_GRACE_PERIOD = timedelta(days=30)
 
 
-def anonymize_due_users(session: Session, current_time: datetime) -> None:
-    """Keep a blank row for each user, because the other parent's messages and calls refer to it."""
-    session.execute(
-        update(User)
+def anonymize_user(user: User, erased_at: datetime) -> None:
+    """Keep a blank row, because the other parent's messages and calls refer to it."""
+    user.email = None
+    user.original_email = None
+    user.display_name = ""
+    user.email_notifications_enabled = False
+    user.erased_at = erased_at
+
+
+def anonymize_due_users(session: Session, settings: Settings, current_time: datetime) -> None:
+    due_users = session.scalars(
+        select(User)
         .where(User.erased_at.is_(None), User.deletion_requested_at <= current_time - DELETION_GRACE_PERIOD)
-        .values(
-            email=None, original_email=None, display_name="", email_notifications_enabled=False, erased_at=current_time
-        )
+        .with_for_update()
     )
+    for user in due_users:
+        anonymize_user(user, current_time)
+        journal.write_entry(settings, user)
 
 
 def list_erasable_workspaces(session: Session) -> list[Workspace]:

@@ -20,7 +20,6 @@ from kinlog.models.accounts import CodePurpose
 from kinlog.rate_limits.service import RateLimit
 from kinlog.realtime.events import close_revoked_sockets
 
-# Separate from the sign-in limits, which anyone who knows the user's email can exhaust.
 EMAIL_CHANGE_CODES_PER_USER = RateLimit("email_change_codes_per_user", max_count=5, window=timedelta(minutes=15))
 DELETION_CODES_PER_USER = RateLimit("deletion_codes_per_user", max_count=5, window=timedelta(minutes=15))
 
@@ -90,7 +89,7 @@ def change_email(
     service.check_email_change_allowed(session, user, current_time)
     scope = codes.CodeScope(body.email, CodePurpose.CHANGE_EMAIL, user.id)
     codes.consume_code(session, runtime.settings, scope, body.code, current_time)
-    profile = service.replace_email(session, user.id, body.email)
+    profile = service.replace_email(session, runtime.settings, user.id, body.email)
     sessions.revoke_user_sessions(session, user.id, kept_session_id=user.session_id)
     session.commit()
     logger.info("Email changed for user_id=%s", user.id)
@@ -119,7 +118,7 @@ def delete_account(
 ) -> AccountDeletionResponse:
     scope = service.get_deletion_scope(session, user.id)
     codes.consume_code(session, runtime.settings, scope, body.code, current_time)
-    service.schedule_erasure(session, user.id, current_time)
+    service.schedule_erasure(session, runtime.settings, user.id, current_time)
     sessions.revoke_user_sessions(session, user.id)
     session.commit()
     logger.info("Deletion requested for user_id=%s", user.id)

@@ -5,9 +5,11 @@ from sqlalchemy import delete, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
+from kinlog.account import journal
 from kinlog.auth import codes
 from kinlog.auth.sessions import AuthenticatedUser
 from kinlog.core.errors import ApiError, ErrorCode, ForbiddenError, UnauthenticatedError
+from kinlog.core.settings import Settings
 from kinlog.models.accounts import AccountNotice, CodePurpose, User, UserSession
 
 MIN_SESSION_AGE_FOR_EMAIL_CHANGE = timedelta(days=7)
@@ -39,7 +41,7 @@ def is_email_registered(session: Session, email: str) -> bool:
     return session.scalar(select(User.id).filter_by(email=email)) is not None
 
 
-def replace_email(session: Session, user_id: UUID, new_email: str) -> User:
+def replace_email(session: Session, settings: Settings, user_id: UUID, new_email: str) -> User:
     user = session.get_one(User, user_id)
     # Sign-in also locks its code before the user row; the opposite order could deadlock.
     codes.delete_user_codes(session, user)
@@ -49,6 +51,7 @@ def replace_email(session: Session, user_id: UUID, new_email: str) -> User:
         session.flush()
     except IntegrityError:
         raise ApiError(ErrorCode.CODE_INVALID, "email was registered after its code was sent") from None
+    journal.write_entry(settings, user)
     return user
 
 
@@ -59,8 +62,9 @@ def get_deletion_scope(session: Session, user_id: UUID) -> codes.CodeScope:
     return codes.CodeScope(email, CodePurpose.DELETE_ACCOUNT, user_id)
 
 
-def schedule_erasure(session: Session, user_id: UUID, current_time: datetime) -> None:
+def schedule_erasure(session: Session, settings: Settings, user_id: UUID, current_time: datetime) -> None:
     user = session.get_one(User, user_id)
     codes.delete_user_codes(session, user)
     user.deletion_requested_at = current_time
     session.flush()
+    journal.write_entry(settings, user)

@@ -12,7 +12,7 @@ logger = logging.getLogger(__name__)
 
 def erase_due_accounts(runtime: Runtime) -> None:
     with runtime.session_factory.begin() as session:
-        erasure.anonymize_due_users(session, runtime.clock.get_current_time())
+        erasure.anonymize_due_users(session, runtime.settings, runtime.clock.get_current_time())
         workspaces = erasure.list_erasable_workspaces(session)
     for workspace in workspaces:
         try:

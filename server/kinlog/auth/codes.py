@@ -21,11 +21,11 @@ MAX_ATTEMPT_COUNT = 5
 
 @dataclass(frozen=True)
 class CodeScope:
-    """A code is valid only for the scope that it was created with."""
+    """Each scope has its own code, so no other requester can replace it or use up its attempts."""
 
     email: str
     purpose: CodePurpose
-    user_id: UUID | None = None
+    requester_id: UUID
 
 
 def hash_code(settings: Settings, email: str, code: str) -> str:
@@ -34,18 +34,17 @@ def hash_code(settings: Settings, email: str, code: str) -> str:
 
 
 def create_code(session: Session, settings: Settings, scope: CodeScope, current_time: datetime) -> str:
-    """Return a new code, which replaces any earlier one for `scope.email` and `scope.purpose`."""
+    """Return a new code, which replaces any earlier one for `scope`."""
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
     values = {
-        "user_id": scope.user_id,
         "code_hash": hash_code(settings, scope.email, code),
         "attempt_count": 0,
         "expires_at": current_time + CODE_LIFETIME,
     }
     session.execute(
         insert(EmailCode)
-        .values(email=scope.email, purpose=scope.purpose, **values)
-        .on_conflict_do_update(index_elements=[EmailCode.email, EmailCode.purpose], set_=values)
+        .values(email=scope.email, purpose=scope.purpose, requester_id=scope.requester_id, **values)
+        .on_conflict_do_update(index_elements=[EmailCode.email, EmailCode.purpose, EmailCode.requester_id], set_=values)
     )
     return code
 
@@ -53,10 +52,8 @@ def create_code(session: Session, settings: Settings, scope: CodeScope, current_
 def consume_code(session: Session, settings: Settings, scope: CodeScope, code: str, current_time: datetime) -> None:
     """Delete the matching code, or commit the failed attempt and raise."""
     invalid_code_error = ApiError(ErrorCode.CODE_INVALID, "code is incorrect, expired, used or out of attempts")
-    email_code = session.get(EmailCode, (scope.email, scope.purpose), with_for_update=True)
-    if email_code is None or email_code.user_id != scope.user_id:
-        raise invalid_code_error
-    if email_code.expires_at <= current_time or email_code.attempt_count >= MAX_ATTEMPT_COUNT:
+    email_code = session.get(EmailCode, (scope.email, scope.purpose, scope.requester_id), with_for_update=True)
+    if email_code is None or email_code.expires_at <= current_time or email_code.attempt_count >= MAX_ATTEMPT_COUNT:
         raise invalid_code_error
     if not hmac.compare_digest(email_code.code_hash, hash_code(settings, scope.email, code)):
         email_code.attempt_count += 1
@@ -67,7 +64,7 @@ def consume_code(session: Session, settings: Settings, scope: CodeScope, code: s
 
 def delete_user_codes(session: Session, user: User) -> None:
     """Delete the codes that were sent to `user.email` or that `user` requested."""
-    session.execute(delete(EmailCode).where(or_(EmailCode.email == user.email, EmailCode.user_id == user.id)))
+    session.execute(delete(EmailCode).where(or_(EmailCode.email == user.email, EmailCode.requester_id == user.id)))
 
 
 def delete_expired_codes(session: Session, current_time: datetime) -> None:

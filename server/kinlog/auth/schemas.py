@@ -22,8 +22,14 @@ class CodeRequest(ApiModel):
     email: Email
 
 
-class VerifyRequest(ApiModel):
-    email: Email
+class SignInCodeRequest(CodeRequest):
+    requester_id: UUID = Field(
+        default=UUID(int=0),
+        description="A random ID, the same in both requests. Only its holder can use, replace or invalidate the code.",
+    )
+
+
+class VerifyRequest(SignInCodeRequest):
     code: NormalizedCode
     device_name: Name = "Unknown device"
     previous_token: ShortText | None = Field(

@@ -1,9 +1,10 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4, uuid5
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from kinlog.account import journal
 from kinlog.auth import sessions
 from kinlog.auth.schemas import VerifyRequest
 from kinlog.core.settings import Settings
@@ -27,6 +28,8 @@ def start_session(
     session: Session, settings: Settings, request: VerifyRequest, current_time: datetime
 ) -> tuple[User, UserSession]:
     """Start a session for the verified `request.email`, creating its account on the first sign-in."""
+    # Two first sign-ins have no row to lock, and only one of them may create the account.
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtext(request.email))))
     # The row lock orders this sign-in against an email change or an erasure.
     existing_user = session.scalar(select(User).filter_by(email=request.email).with_for_update(key_share=True))
     user = existing_user or create_account(
@@ -40,6 +43,7 @@ def start_session(
         session.add(build_notice(AccountNoticeKind.NEW_SIGN_IN, new_session, recipient=other_session))
     if user.deletion_requested_at is not None:
         user.deletion_requested_at = None
+        journal.write_entry(settings, user)
         session.add(build_notice(AccountNoticeKind.DELETION_CANCELLED, new_session, recipient=new_session))
     return user, new_session
 

@@ -84,8 +84,8 @@ class EmailCode(Base):
 
     email: Mapped[str] = mapped_column(primary_key=True)
     purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
-    # The user who requested the code; NULL for a sign-in code.
-    user_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id))
+    # The signed-in user's ID, or the random ID that a sign-in screen sent.
+    requester_id: Mapped[UUID] = mapped_column(primary_key=True)
     code_hash: Mapped[str]
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

@@ -18,4 +18,7 @@ def upgrade() -> None:
     )
     op.create_index("ix_account_notice_session_id", "account_notice", ["session_id"])
     op.add_column("user_account", sa.Column("original_email", sa.Text(), nullable=True))
-    op.add_column("email_code", sa.Column("user_id", sa.Uuid(), sa.ForeignKey("user_account.id"), nullable=True))
+    op.execute("DELETE FROM email_code")
+    op.add_column("email_code", sa.Column("requester_id", sa.Uuid(), nullable=False))
+    op.drop_constraint("pk_email_code", "email_code")
+    op.create_primary_key("pk_email_code", "email_code", ["email", "purpose", "requester_id"])

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.account import builders
 from tests.account.owner_data import NEW_EMAIL, PRIVATE_MARKER, create_owner_data
 
 
@@ -15,20 +16,14 @@ def third_user_client(create_signed_in_client):
 
 @pytest.fixture
 def request_deletion(read_emailed_code):
-    def confirm_with_emailed_code(client):
-        client.post("/account/deletion/request-code")
-        code = read_emailed_code(client.get("/me").json()["email"])
-        client.post("/account/deletion", json={"code": code}).raise_for_status()
-
-    return confirm_with_emailed_code
+    return lambda client: builders.request_deletion(client, read_emailed_code)
 
 
 @pytest.fixture
 def changed_email(owner_client, conversation_id, read_emailed_code):
     """The owner's address after a change that follows the start of the shared conversation."""
-    owner_client.post("/account/email/request-code", json={"email": NEW_EMAIL})
-    request = {"email": NEW_EMAIL, "code": read_emailed_code(NEW_EMAIL)}
-    return owner_client.put("/account/email", json=request).raise_for_status().json()["email"]
+    builders.change_email(owner_client, NEW_EMAIL, read_emailed_code)
+    return NEW_EMAIL
 
 
 @pytest.fixture

@@ -10,7 +10,7 @@ from kinlog.models.rate_limits import RateLimitCounter
 
 @pytest.mark.parametrize(
     ("model", "age_minutes", "expected_row_count"),
-    [(EmailCode, 9, 1), (EmailCode, 10, 0), (RateLimitCounter, 14, 2), (RateLimitCounter, 15, 0)],
+    [(EmailCode, 9, 1), (EmailCode, 10, 0), (RateLimitCounter, 14, 3), (RateLimitCounter, 15, 0)],
 )
 def test_cleanup_deletes_only_expired_rows(anonymous_client, runtime, session, model, age_minutes, expected_row_count):
     anonymous_client.post("/auth/request-code", json={"email": "name@example.com"})

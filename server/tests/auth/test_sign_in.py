@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
@@ -8,14 +9,15 @@ from kinlog.models.accounts import EmailCode
 from kinlog.models.incidents import Category
 
 EMAIL = "name@example.com"
+OTHER_REQUESTER_ID = str(uuid4())
 
 
-def request_code(client, email=EMAIL):
-    return client.post("/auth/request-code", json={"email": email})
+def request_code(client, email=EMAIL, **fields):
+    return client.post("/auth/request-code", json={"email": email, **fields})
 
 
-def verify_code(client, code, email=EMAIL):
-    return client.post("/auth/verify", json={"email": email, "code": code})
+def verify_code(client, code, email=EMAIL, **fields):
+    return client.post("/auth/verify", json={"email": email, "code": code, **fields})
 
 
 @pytest.fixture
@@ -73,6 +75,35 @@ def test_parallel_failed_attempts_all_count(anonymous_client, code):
     assert verify_code(anonymous_client, code).json()["code"] == "code_invalid"
 
 
+def test_another_requester_cannot_replace_the_code(anonymous_client, code):
+    request_code(anonymous_client, requesterId=OTHER_REQUESTER_ID)
+
+    assert verify_code(anonymous_client, code).status_code == 200
+
+
+def test_another_requester_cannot_use_up_the_attempts(anonymous_client, code):
+    for _ in range(5):
+        verify_code(anonymous_client, "incorrect", requesterId=OTHER_REQUESTER_ID)
+
+    assert verify_code(anonymous_client, code).status_code == 200
+
+
+def test_another_requester_cannot_use_the_code(anonymous_client, code):
+    assert verify_code(anonymous_client, code, requesterId=OTHER_REQUESTER_ID).json()["code"] == "code_invalid"
+
+
+def test_parallel_first_sign_ins_open_one_account(anonymous_client, read_emailed_code):
+    requests = []
+    for requester_id in (str(uuid4()) for _ in range(4)):
+        request_code(anonymous_client, requesterId=requester_id)
+        requests.append({"requesterId": requester_id, "code": read_emailed_code(EMAIL)})
+
+    with ThreadPoolExecutor(max_workers=4) as executor:
+        responses = executor.map(lambda fields: verify_code(anonymous_client, **fields), requests)
+
+    assert len({response.json()["user"]["id"] for response in responses}) == 1
+
+
 def test_known_and_unknown_emails_get_the_same_response(anonymous_client, owner_client):
     known_response = request_code(anonymous_client, "owner@example.com")
     unknown_response = request_code(anonymous_client, "unknown@example.com")
@@ -81,10 +112,23 @@ def test_known_and_unknown_emails_get_the_same_response(anonymous_client, owner_
     assert (unknown_response.status_code, unknown_response.content) == (204, b"")
 
 
-def test_code_requests_are_limited_per_email(anonymous_client):
+def test_code_requests_are_limited_per_email_and_client_address(anonymous_client):
     statuses = [request_code(anonymous_client).status_code for _ in range(6)]
 
     assert statuses == [204] * 5 + [429]
+
+
+def test_one_client_address_cannot_block_another(create_client, anonymous_client):
+    for _ in range(30):
+        request_code(anonymous_client)
+
+    assert request_code(create_client(client=("other-client", 1))).status_code == 204
+
+
+def test_code_requests_are_limited_per_email(create_client):
+    statuses = [request_code(create_client(client=(f"client-{index}", 1))).status_code for index in range(26)]
+
+    assert statuses == [204] * 25 + [429]
 
 
 def test_code_request_limit_starts_again_after_its_window(anonymous_client, runtime):

@@ -12,11 +12,15 @@ from sqlalchemy import update
 from dev.app import DEV_SECRET_KEY
 from dev.databases import SERVER_DIRECTORY, create_temporary_database
 from dev.mutations import build_mutation
+from kinlog.account.journal import get_journal_directory
 from kinlog.account.restore import finalize_restore
 from kinlog.account.tasks import erase_due_accounts
 from kinlog.adapters.storage import FileStorage
+from kinlog.core.clock import Clock
 from kinlog.core.database import create_database_engine, create_session_factory
 from kinlog.models.accounts import User
+from tests.account.builders import change_email, request_deletion
+from tests.account.owner_data import NEW_EMAIL, find_files, find_rows
 from tests.conversations.builders import list_messages
 from tests.sync.builders import (
     build_incident_fields,
@@ -55,7 +59,7 @@ def create_backup(require_program, runtime, backup_directory):
 
 @pytest.fixture
 def restore_backup(api, runtime, backup_directory, tmp_path):
-    """Return a function that restores to an empty database and directory, and points the API at them."""
+    """Return a function that restores on a new host with only the account journal, and points the API at it."""
     with create_temporary_database() as database_url:
         settings = runtime.settings.model_copy(
             update={"database_url": database_url, "storage_directory": tmp_path / "restored"}
@@ -64,6 +68,7 @@ def restore_backup(api, runtime, backup_directory, tmp_path):
         engine = create_database_engine(database_url)
 
         def run_restore_commands():
+            get_journal_directory(settings).symlink_to(get_journal_directory(runtime.settings))
             run_command(settings, DEPLOY_DIRECTORY / "restore.sh", backup_directory)
             run_command(settings, sys.executable, "-m", "alembic", "upgrade", "head")
             run_command(settings, sys.executable, "-m", "kinlog.account.restore")
@@ -77,7 +82,7 @@ def restore_backup(api, runtime, backup_directory, tmp_path):
 def finalize_current_database(runtime):
     def run_finalization():
         with runtime.session_factory.begin() as session:
-            finalize_restore(session, runtime.storage, runtime.clock.get_current_time())
+            finalize_restore(session, runtime.settings, runtime.clock.get_current_time())
 
     return run_finalization
 
@@ -113,6 +118,61 @@ def test_account_created_after_the_backup_accepts_records_from_its_device(
 
     assert sign_in["user"]["id"] == client.user_id
     assert push_mutation(client, mutation)["status"] == "applied"
+
+
+def test_old_address_opens_a_new_account_after_a_restore(
+    owner_client, create_backup, restore_backup, create_signed_in_client, read_emailed_code
+):
+    create_backup()
+    change_email(owner_client, NEW_EMAIL, read_emailed_code)
+
+    restore_backup()
+
+    assert create_signed_in_client(EMAIL).user_id != owner_client.user_id
+
+
+def test_changed_addresses_open_their_accounts_after_a_restore(
+    owner_client, create_backup, restore_backup, create_signed_in_client, read_emailed_code
+):
+    create_backup()
+    later_client = create_signed_in_client("later@example.com")
+    change_email(owner_client, NEW_EMAIL, read_emailed_code)
+    change_email(later_client, EMAIL, read_emailed_code)
+
+    restore_backup()
+
+    assert create_signed_in_client(NEW_EMAIL).user_id == owner_client.user_id
+    assert create_signed_in_client(EMAIL).user_id == later_client.user_id
+
+
+def test_erased_account_is_erased_again_after_a_restore(
+    api, owner_client, create_backup, restore_backup, read_emailed_code, runtime
+):
+    attachment = create_attachment(owner_client, create_incident(owner_client)["id"], b"photo bytes")
+    create_backup()
+    request_deletion(owner_client, read_emailed_code)
+    runtime.clock.advance_time(timedelta(days=30))
+    erase_due_accounts(runtime)
+
+    restore_backup()
+    erase_due_accounts(replace(api.state.runtime, clock=Clock()))
+
+    assert find_rows(api.state.runtime, EMAIL, attachment["id"]) == {}
+    assert find_files(api.state.runtime, attachment["id"]) == {}
+
+
+def test_cancelled_deletion_stays_cancelled_after_a_restore(
+    api, owner_client, create_backup, restore_backup, create_signed_in_client, read_emailed_code, runtime
+):
+    request_deletion(owner_client, read_emailed_code)
+    create_backup()
+    create_signed_in_client(EMAIL)
+
+    restore_backup()
+    runtime.clock.advance_time(timedelta(days=31))
+    erase_due_accounts(api.state.runtime)
+
+    assert create_signed_in_client(EMAIL).user_id == owner_client.user_id
 
 
 def test_previous_token_of_an_existing_account_gives_no_access_to_it(owner_client, anonymous_client, read_emailed_code):
