@@ -3,40 +3,35 @@ import {
   type Database,
   type SqliteConnection,
 } from "@/services/database/database";
-import type { Database as SqlJsDatabase, SqlValue, Statement } from "sql.js";
+import type { Database as SqlJsDatabase, SqlValue } from "sql.js";
 
-/** Runs sql.js behind Drizzle's expo-sqlite driver, so that every platform uses the same driver. */
+/** Gives sql.js the interface of expo-sqlite, so that every platform uses the same driver. */
 export function wrapSqlJsDatabase(
   sqlite: SqlJsDatabase,
   onWrite?: () => void,
 ): Database {
-  function executeQuery<Row>(
-    query: string,
-    parameters: SqlValue[],
-    readRow: (statement: Statement) => Row,
-  ): object {
-    const statement = sqlite.prepare(query, parameters);
-    const rows: Row[] = [];
-    try {
-      while (statement.step()) rows.push(readRow(statement));
-    } finally {
-      statement.free();
+  function prepareSync(query: string): object {
+    const statement = sqlite.prepare(query);
+
+    function executeStatement(
+      parameters: SqlValue[],
+      readRow: () => unknown,
+    ): object {
+      const rows: unknown[] = [];
+      statement.bind(parameters);
+      while (statement.step()) rows.push(readRow());
+      if (!/^\s*select/i.test(query)) onWrite?.();
+      return { changes: sqlite.getRowsModified(), getAllSync: () => rows };
     }
-    if (!/^\s*select/i.test(query)) onWrite?.();
+
     return {
-      changes: sqlite.getRowsModified(),
-      getAllSync: () => rows,
-      getFirstSync: () => rows[0],
+      executeSync: (parameters: SqlValue[]) =>
+        executeStatement(parameters, () => statement.getAsObject()),
+      executeForRawResultSync: (parameters: SqlValue[]) =>
+        executeStatement(parameters, () => statement.get()),
+      finalizeSync: () => statement.free(),
     };
   }
 
-  const connection = {
-    prepareSync: (query: string): object => ({
-      executeSync: (parameters: SqlValue[]) =>
-        executeQuery(query, parameters, (statement) => statement.getAsObject()),
-      executeForRawResultSync: (parameters: SqlValue[]) =>
-        executeQuery(query, parameters, (statement) => statement.get()),
-    }),
-  };
-  return createDatabase(connection as SqliteConnection);
+  return createDatabase({ prepareSync } as SqliteConnection);
 }
