@@ -1,12 +1,13 @@
 import { Camera } from "expo-camera";
 import * as DocumentPicker from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
 import type { PickedFile } from "@/types/files";
 
 import { subscribeToSharedContent } from "./nativeShareIntent";
+import { deleteTemporaryFile } from "./nativeTemporaryFiles";
 import {
   NativeMediaPlayer,
   NativePdfView,
@@ -71,21 +72,7 @@ export const nativeMediaAdapter: MediaAdapter = {
     const result = await ImagePicker.getPendingResultAsync();
     return result && "assets" in result ? toPickedFiles(result) : [];
   },
-  async deleteTemporaryFile(uri) {
-    // The iOS share extension copies files into the app group's container.
-    const temporaryDirectories = [
-      Paths.cache,
-      ...Object.values(Paths.appleSharedContainers),
-    ];
-    const file = new File(uri);
-    if (
-      temporaryDirectories.some((directory) =>
-        file.uri.startsWith(directory.uri),
-      ) &&
-      file.exists
-    )
-      file.delete();
-  },
+  deleteTemporaryFile,
   subscribeToSharedContent,
   async createThumbnail(imageUri, widthPixels) {
     const context = ImageManipulator.manipulate(imageUri);

@@ -1,5 +1,8 @@
 import { render, screen } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { useKeepAwake } from "expo-keep-awake";
 import { createRef } from "react";
+import { Platform } from "react-native";
 
 import {
   NativeMediaPlayer,
@@ -21,17 +24,43 @@ jest.mock("expo-video", () => ({
 }));
 jest.mock("expo-file-system", () => ({
   Paths: jest.requireActual("node:path"),
+  File: jest.fn(),
 }));
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
+
+function renderPdf(trailer: string) {
+  const content = Buffer.from(`%PDF-1.7${" ".repeat(1_000_000)}${trailer}`);
+  const handle = {
+    offset: 0,
+    readBytes: (byteCount: number) =>
+      content.subarray(handle.offset, handle.offset + byteCount),
+    close: () => {},
+  };
+  (File as unknown as jest.Mock).mockReturnValue({
+    size: content.length,
+    open: () => handle,
+  });
+  const onError = jest.fn();
+  render(<NativePdfView uri="file:///order.pdf" onError={onError} />);
+  return onError;
+}
 
 beforeEach(() => jest.clearAllMocks());
 
 test("the PDF view reports a document that cannot be rendered", () => {
-  const onError = jest.fn();
-  render(<NativePdfView uri="file:///locked.pdf" onError={onError} />);
+  const onError = renderPdf("trailer<</Root 1 0 R>>");
 
   screen.root.props.onError();
 
   expect(onError).toHaveBeenCalled();
+});
+
+test("an encrypted PDF reaches the native renderer only on iOS", () => {
+  renderPdf("trailer<</Root 1 0 R/Encrypt 2 0 R>>");
+
+  expect(screen.toJSON()).toEqual(
+    Platform.select({ ios: expect.anything(), android: null }),
+  );
 });
 
 test("the player pauses when it becomes inactive", () => {
@@ -61,11 +90,8 @@ test("the player reports a file that cannot be decoded", () => {
   expect(onError).toHaveBeenCalled();
 });
 
-test("the camera records with the size limit", async () => {
+function renderCamera(recordAsync = jest.fn()) {
   const ref = createRef<VideoCameraHandle>();
-  const recordAsync = jest
-    .fn()
-    .mockResolvedValue({ uri: "file:///cache/1.mov" });
   render(
     <NativeVideoCamera
       ref={ref}
@@ -75,11 +101,24 @@ test("the camera records with the size limit", async () => {
     />,
     { createNodeMock: () => ({ recordAsync }) },
   );
+  return ref.current!;
+}
 
-  const clip = await ref.current!.recordVideo(1000);
+test("the camera records with the size limit", async () => {
+  const recordAsync = jest
+    .fn()
+    .mockResolvedValue({ uri: "file:///cache/1.mov" });
+
+  const clip = await renderCamera(recordAsync).recordVideo(1000);
 
   expect(recordAsync).toHaveBeenCalledWith(
     expect.objectContaining({ maxFileSize: 1000 }),
   );
   expect(clip).toEqual({ uri: "file:///cache/1.mov", fileName: "Video.mov" });
+});
+
+test("the camera keeps the screen on", () => {
+  renderCamera();
+
+  expect(useKeepAwake).toHaveBeenCalled();
 });

@@ -1,11 +1,19 @@
 import { useEventListener } from "expo";
 import { CameraView } from "expo-camera";
 import { Paths } from "expo-file-system";
+import { useKeepAwake } from "expo-keep-awake";
 import { useVideoPlayer, VideoView } from "expo-video";
-import { type ReactNode, useEffect, useImperativeHandle, useRef } from "react";
-import { StyleSheet } from "react-native";
+import {
+  type ReactNode,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+} from "react";
+import { Platform, StyleSheet } from "react-native";
 import PdfRendererView from "react-native-pdf-renderer";
 
+import { isPdfEncrypted } from "./nativePdfEncryption";
 import type {
   FileViewProps,
   MediaPlayerProps,
@@ -16,7 +24,15 @@ import type {
 const VIDEO_BITS_PER_SECOND = 2_000_000;
 
 export function NativePdfView({ uri, onError }: FileViewProps): ReactNode {
-  return <PdfRendererView source={uri} onError={onError} />;
+  // On Android the library does not catch the SecurityException of a password-protected PDF, so the app would crash.
+  const isRenderable = useMemo(
+    () => Platform.OS !== "android" || !isPdfEncrypted(uri),
+    [uri],
+  );
+  useEffect(() => {
+    if (!isRenderable) onError();
+  }, [isRenderable, onError]);
+  return isRenderable && <PdfRendererView source={uri} onError={onError} />;
 }
 
 export function NativeMediaPlayer({
@@ -51,6 +67,8 @@ export function NativeVideoCamera({
   onReady,
   onError,
 }: VideoCameraProps): ReactNode {
+  // The screen timeout would end the recording.
+  useKeepAwake();
   const cameraRef = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
     async recordVideo(maxSizeBytes) {
