@@ -190,6 +190,27 @@ test("offline edits and files of a purged incident survive under a new ID", asyn
   ]);
 });
 
+test("an offline edit of a purged incident keeps a downloaded file", async ({
+  account,
+  device,
+  otherDevice,
+  incidentId,
+}) => {
+  await otherDevice.attachFile(incidentId, "Evidence");
+  await otherDevice.runSync();
+  await device.runSync();
+  await resolveFileUri(device.workspace, device.listRows("attachment")[0]);
+  device.editIncident(incidentId, { notes: "Written offline" });
+  await deleteAndPurge(account, "incident", incidentId);
+
+  await device.runSync();
+
+  const newDevice = await SyncDevice.signIn(account);
+  expect(newDevice.listRows("attachment")).toMatchObject([
+    { fileName: "Evidence.txt", uploadState: "done" },
+  ]);
+});
+
 test("an offline incident keeps a contact who was purged meanwhile", async ({
   account,
   device,

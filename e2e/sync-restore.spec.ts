@@ -157,3 +157,24 @@ test("a replay uploads a removed file again and keeps it in its revision", async
     file.sha256,
   );
 });
+
+test("a device restores a file that it downloaded from a lost device", async ({
+  account,
+  device,
+  otherDevice: lostDevice,
+  incidentId,
+}) => {
+  await controlServer(account, "backup");
+  await lostDevice.attachFile(incidentId, "Evidence");
+  await lostDevice.runSync();
+  await device.runSync();
+  await resolveFileUri(device.workspace, device.listRows("attachment")[0]);
+  await controlServer(account, "restore");
+
+  await device.runSync();
+
+  const newDevice = await SyncDevice.signIn(account);
+  expect(newDevice.listRows("attachment")).toMatchObject([
+    { uploadState: "done" },
+  ]);
+});

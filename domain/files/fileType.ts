@@ -5,7 +5,7 @@ import type { AttachmentKind } from "@/types/api";
 export const FILE_HEADER_BYTE_COUNT = 4096;
 export const UNKNOWN_MIME = "application/octet-stream";
 
-type FileType = { mime: string; extension: string; kind: AttachmentKind };
+type FileType = { mime: string; kind: AttachmentKind };
 type MimeTable = Partial<Record<string, string>>;
 
 // The formats in each of these three tables share a signature, so the name chooses among them.
@@ -138,9 +138,5 @@ export function detectFileType(header: Uint8Array, fileName: string): FileType {
   // Android marks a screenshot in its name, and iOS in its metadata.
   const isScreenshot =
     /screen[ _-]?shot/i.test(fileName) || headerText.includes("Screenshot");
-  return {
-    mime,
-    extension: getFileExtension(mime),
-    kind: getKind(mime, isScreenshot),
-  };
+  return { mime, kind: getKind(mime, isScreenshot) };
 }

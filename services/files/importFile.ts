@@ -7,6 +7,8 @@ import { AppError } from "@/services/api/errors";
 import type { Workspace } from "@/services/workspace";
 import type { ImportedFile, PickedFile } from "@/types/files";
 
+import { getOriginalPath } from "./paths";
+
 /** Copies the original bytes into permanent storage. That copy is the one that is hashed and uploaded. */
 export async function importFile(
   { files, createId }: Workspace,
@@ -24,13 +26,12 @@ export async function importFile(
       );
     }
     const fileName = pickedFile.fileName.slice(0, MAX_SHORT_TEXT_LENGTH);
-    const { mime, extension, kind } = detectFileType(
+    const { mime, kind } = detectFileType(
       await files.readHeader(temporaryPath, FILE_HEADER_BYTE_COUNT),
       fileName,
     );
     const sha256 = await files.computeSha256(temporaryPath);
-    // The iOS players choose their decoder by extension.
-    const localPath = `originals/${id}.${extension}`;
+    const localPath = getOriginalPath({ id, mime });
     await files.moveFile(temporaryPath, localPath);
     return { id, fileName, mime, kind, sizeBytes, sha256, localPath };
   } finally {

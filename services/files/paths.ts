@@ -1,7 +1,21 @@
-/** Paths in the user's file store for what is derived from the file `fileId`. */
+/** Paths in the user's file store. */
+import { getFileExtension } from "@/domain/files/fileType";
+import type { FileReference } from "@/types/files";
 
-export function getDownloadDirectory(fileId: string): string {
+/** The iOS players choose their decoder by extension. */
+export function getOriginalPath({
+  id,
+  mime,
+}: Pick<FileReference, "id" | "mime">): string {
+  return `originals/${id}.${getFileExtension(mime)}`;
+}
+
+function getDownloadDirectory(fileId: string): string {
   return `cache/downloads/${fileId}`;
+}
+
+export function getDownloadPath({ id, mime, sha256 }: FileReference): string {
+  return `${getDownloadDirectory(id)}/${sha256}.${getFileExtension(mime)}`;
 }
 
 export function getThumbnailPath(fileId: string): string {

@@ -1,9 +1,8 @@
-import { getFileExtension } from "@/domain/files/fileType";
 import { AppError } from "@/services/api/errors";
 import type { Workspace } from "@/services/workspace";
 import type { FileReference } from "@/types/files";
 
-import { getDownloadDirectory } from "./paths";
+import { getDownloadPath } from "./paths";
 import { downloadFile, type TransferOptions } from "./transfers";
 
 export async function getStoredFileUri(
@@ -18,11 +17,12 @@ export async function getStoredFileUri(
 /** Returns a local URI. A file that is not on this device is downloaded to the cache and checked against its hash. */
 export async function resolveFileUri(
   workspace: Workspace,
-  { id, mime, sha256, localPath }: FileReference,
+  file: FileReference,
   options?: TransferOptions,
 ): Promise<string> {
   const { files } = workspace;
-  const path = `${getDownloadDirectory(id)}/${sha256}.${getFileExtension(mime)}`;
+  const { id, sha256, localPath } = file;
+  const path = getDownloadPath(file);
   const existingUri =
     (localPath && (await files.findUri(localPath))) ||
     (await files.findUri(path));

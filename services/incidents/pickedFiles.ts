@@ -23,7 +23,7 @@ function describeImportError({ fileName }: PickedFile, error: unknown): string {
   return `“${fileName}” wasn't added. ${reason}`;
 }
 
-/** Imports one file at a time, since hashing holds a whole file in memory. A failure affects only its file. */
+/** Imports the first `maxCount` valid files. A failure affects only its file. */
 export async function importPickedFiles(
   workspace: Workspace,
   media: MediaAdapter,

@@ -1,5 +1,9 @@
+import { inArray } from "drizzle-orm";
+
 import { pullChanges } from "@/services/api/generated";
+import { attachments } from "@/services/database/schema/attachments";
 import { syncCursors } from "@/services/database/schema/sync";
+import { adoptDownloadedFiles } from "@/services/files/adoptDownloadedFiles";
 import { runWrite, type Workspace } from "@/services/workspace";
 import type { PullResponse } from "@/types/api";
 
@@ -29,6 +33,20 @@ function storePage(
     .map(({ record }) => applyTombstone(context, record));
 }
 
+/** Lets `applyTombstone` include downloaded files when it copies a purged record. */
+async function adoptPurgedFiles(
+  workspace: Workspace,
+  { changes }: PullResponse,
+): Promise<void> {
+  const purgedIds = changes
+    .filter(({ entityType }) => entityType === "tombstone")
+    .map(({ record }) => record.id);
+  await adoptDownloadedFiles(
+    workspace,
+    inArray(attachments.ownerId, purgedIds),
+  );
+}
+
 /** Returns whether the pull added mutations to the outbox. */
 async function pullAllPages(workspace: Workspace): Promise<boolean> {
   let hasAddedMutations = false;
@@ -40,6 +58,7 @@ async function pullAllPages(workspace: Workspace): Promise<boolean> {
     });
     if (adoptSyncEpoch(workspace, page.syncEpoch)) return true;
     if (page.nextCursor === since) return hasAddedMutations;
+    await adoptPurgedFiles(workspace, page);
     const outcomes = runWrite(workspace, "remote", (context) =>
       storePage(context, page),
     );

@@ -4,6 +4,7 @@ import { getRetryDelayMs } from "@/domain/backoff";
 import { AppError, type AppErrorCode } from "@/services/api/errors";
 import { attachments } from "@/services/database/schema/attachments";
 import { Emitter } from "@/services/emitter";
+import { adoptDownloadedFiles } from "@/services/files/adoptDownloadedFiles";
 import { uploadFile } from "@/services/files/transfers";
 import { runWrite, type Workspace } from "@/services/workspace";
 import type { UploadProgress, UploadState } from "@/types/files";
@@ -18,7 +19,7 @@ const PERMANENT_ERROR_CODES: AppErrorCode[] = [
 
 type Retry = { failureCount: number; retryTimeMs: number };
 
-/** Uploads one file at a time. It writes only the upload state of attachments. */
+/** Uploads one file at a time. It writes no synced column. */
 export class UploadQueue {
   readonly progressChanges = new Emitter();
   private progress: UploadProgress = {};
@@ -49,6 +50,11 @@ export class UploadQueue {
   }
 
   async uploadDueFiles(signal: AbortSignal): Promise<void> {
+    // A file that was downloaded is pending only after a restore from a backup that lacks it.
+    await adoptDownloadedFiles(
+      this.workspace,
+      eq(attachments.uploadState, "pending"),
+    );
     while (!signal.aborted) {
       const [attachment] = this.listPendingAttachments().sort(
         (first, second) =>

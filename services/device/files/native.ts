@@ -2,12 +2,21 @@ import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 import { Directory, File, Paths, UploadType } from "expo-file-system";
 
 import { encodeHex } from "@/domain/hex";
+import { createTaskQueue } from "@/services/taskQueue";
 
 import type { FileStore } from "./types";
 
 /** `totalBytes` is -1 for a response without Content-Length. */
 function getFraction(transferredBytes: number, totalBytes: number): number {
   return totalBytes > 0 ? transferredBytes / totalBytes : 0;
+}
+
+// Hashing holds a whole file in memory, and a gallery downloads up to 20 files at once.
+const enqueueHashing = createTaskQueue();
+
+async function hashFile(file: File): Promise<string> {
+  const hash = await digest(CryptoDigestAlgorithm.SHA256, await file.bytes());
+  return encodeHex(new Uint8Array(hash));
 }
 
 export function openNativeFileStore(userId: string): FileStore {
@@ -45,12 +54,7 @@ export function openNativeFileStore(userId: string): FileStore {
         handle.close();
       }
     },
-    async computeSha256(path) {
-      const bytes = await getFile(path).bytes();
-      return encodeHex(
-        new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)),
-      );
-    },
+    computeSha256: (path) => enqueueHashing(() => hashFile(getFile(path))),
     moveFile: async (sourcePath, destinationPath) =>
       getFile(sourcePath).move(prepareFile(destinationPath), {
         overwrite: true,
