@@ -146,6 +146,16 @@ describe("drafts", () => {
     ).toBe(incidentId);
   });
 
+  test("a contact that was purged while the form was open is left out", () => {
+    const incidentId = commitChanges(openNewSession(), {
+      contactIds: ["purged-contact"],
+    });
+
+    expect(findIncident(workspace.database, incidentId)?.contactIds).toEqual(
+      [],
+    );
+  });
+
   test("a purged calendar event does not prevent the commit", () => {
     commitChanges(openNewSession({ calendarEventId: "purged" }));
 

@@ -1,5 +1,4 @@
 import { addMilliseconds } from "date-fns";
-import { and, eq, isNull } from "drizzle-orm";
 
 import {
   getEditedFields,
@@ -7,6 +6,7 @@ import {
   type IncidentFormValues,
   toIncidentFields,
 } from "@/domain/incidents/incidentForm";
+import type { Database } from "@/services/database/database";
 import { listAttachments } from "@/services/database/queries/attachments";
 import { deleteDraft } from "@/services/database/queries/drafts";
 import { findIncident } from "@/services/database/queries/incidents";
@@ -14,7 +14,7 @@ import {
   buildCurrentVersion,
   insertRevision,
 } from "@/services/database/queries/revisions";
-import { calendarEvents } from "@/services/database/schema/calendar";
+import { findRecord } from "@/services/database/recordTables";
 import {
   createAttachment,
   createRecord,
@@ -66,10 +66,39 @@ function editIncident(
     deleteRecord(context, "attachment", id);
 }
 
-function writeIncident(
-  context: WriteContext,
-  { incidentId, initialValues, values }: IncidentDraft,
-): string {
+/**
+ * The server rejects a reference to a record that was purged while the draft existed, and the
+ * form has no chip to deselect it. A reference of the stored incident may only be not pulled yet.
+ */
+function omitPurgedReferences(
+  database: Database,
+  values: IncidentFormValues,
+  incident: Incident | undefined,
+): IncidentFormValues {
+  const listValidIds = (
+    entityType: "contact" | "child" | "document",
+  ): string[] =>
+    values[`${entityType}Ids`].filter(
+      (id) =>
+        incident?.[`${entityType}Ids`].includes(id) ||
+        findRecord(database, entityType, id),
+    );
+  return {
+    ...values,
+    contactIds: listValidIds("contact"),
+    childIds: listValidIds("child"),
+    documentIds: listValidIds("document"),
+  };
+}
+
+function writeIncident(context: WriteContext, draft: IncidentDraft): string {
+  const { incidentId, initialValues } = draft;
+  const incident = findIncident(context.transaction, incidentId);
+  const values = omitPurgedReferences(
+    context.transaction,
+    draft.values,
+    incident,
+  );
   if (!initialValues)
     return createRecord(
       context,
@@ -77,7 +106,6 @@ function writeIncident(
       toIncidentFields(values),
       incidentId,
     );
-  const incident = findIncident(context.transaction, incidentId);
   // The incident was purged while the draft existed, and a purged ID cannot be used again.
   if (!incident)
     return createRecord(context, "incident", toIncidentFields(values));
@@ -105,14 +133,9 @@ function linkCalendarEvent(
   eventId: string,
   incidentId: string,
 ): void {
-  const event = context.transaction
-    .select({ id: calendarEvents.id })
-    .from(calendarEvents)
-    .where(
-      and(eq(calendarEvents.id, eventId), isNull(calendarEvents.deletedAt)),
-    )
-    .get();
-  if (event) updateRecord(context, "calendar_event", eventId, { incidentId });
+  const event = findRecord(context.transaction, "calendar_event", eventId);
+  if (event && !event.deletedAt)
+    updateRecord(context, "calendar_event", eventId, { incidentId });
 }
 
 /** Saves a validated draft, deletes its stored copy and returns the incident's ID. */
