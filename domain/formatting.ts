@@ -1,5 +1,7 @@
 import { parseISO } from "date-fns";
 
+import { getSupportedTimeZone } from "./dates";
+
 const DATE_FORMATS = {
   time: { hour: "numeric", minute: "2-digit" },
   timeWithZone: { hour: "numeric", minute: "2-digit", timeZoneName: "short" },
@@ -37,7 +39,7 @@ function getFormatter(
     formatterCache.get(cacheKey) ??
     new Intl.DateTimeFormat(undefined, {
       ...DATE_FORMATS[formatName],
-      timeZone,
+      timeZone: timeZone && getSupportedTimeZone(timeZone),
     });
   formatterCache.set(cacheKey, formatter);
   return formatter;

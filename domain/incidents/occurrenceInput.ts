@@ -1,7 +1,7 @@
 import { tz } from "@date-fns/tz";
 import { format, parseISO } from "date-fns";
 
-import { toCalendarDate } from "@/domain/dates";
+import { getSupportedTimeZone, toCalendarDate } from "@/domain/dates";
 import type { TimePrecision } from "@/types/api";
 
 import type { Occurrence } from "./occurrenceText";
@@ -24,12 +24,14 @@ export type OccurrenceInput = {
 };
 
 function toClockTime(instant: string, timeZone: string): string {
-  return format(instant, "HH:mm", { in: tz(timeZone) });
+  return format(instant, "HH:mm", { in: tz(getSupportedTimeZone(timeZone)) });
 }
 
 function toInstant(wallClockText: string, timeZone: string): string {
   return new Date(
-    parseISO(wallClockText, { in: tz(timeZone) }).getTime(),
+    parseISO(wallClockText, {
+      in: tz(getSupportedTimeZone(timeZone)),
+    }).getTime(),
   ).toISOString();
 }
 

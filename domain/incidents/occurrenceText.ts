@@ -1,6 +1,10 @@
 import { tzOffset } from "@date-fns/tz";
 
-import { getDeviceTimeZone, toCalendarDate } from "@/domain/dates";
+import {
+  getDeviceTimeZone,
+  getSupportedTimeZone,
+  toCalendarDate,
+} from "@/domain/dates";
 import { formatDate } from "@/domain/formatting";
 import type { Incident } from "@/types/records";
 
@@ -25,7 +29,10 @@ export function differsFromDeviceOffset(
   timeZone: string,
   instant: Date,
 ): boolean {
-  return tzOffset(timeZone, instant) !== tzOffset(getDeviceTimeZone(), instant);
+  return (
+    tzOffset(getSupportedTimeZone(timeZone), instant) !==
+    tzOffset(getDeviceTimeZone(), instant)
+  );
 }
 
 /** Formats no more than the user stated, in the zone where the incident was logged. */

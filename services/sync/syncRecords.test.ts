@@ -101,6 +101,24 @@ test("a page that cannot be stored changes neither records nor cursor", async ()
   expect(findCursor(workspace.database)?.syncVersion).toBe(0);
 });
 
+test("an incident from a zone that this device lacks does not block the pull", async () => {
+  const server = new InMemoryApi();
+  const workspace = await createFakeWorkspace(server);
+  server.syncStore.putRecord("incident", "incident", {
+    occurredAt: "2026-08-15T12:00:00Z",
+    occurredAtPrecision: "month",
+    timeZone: "America/Future_City",
+    severity: 3,
+    categoryId: "category",
+  });
+
+  await syncRecords(workspace);
+
+  expect(findRecord(workspace.database, "incident", "incident")).toMatchObject({
+    statedDate: "2026-08-01",
+  });
+});
+
 test("a push holds at most 500 mutations", async () => {
   const { server, workspace } = await createDeviceWithKeyInfo();
   const batchSizes = recordBatchSizes(server);
