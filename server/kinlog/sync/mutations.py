@@ -20,7 +20,8 @@ from kinlog.sync.rules import MutationRejectedError, check_row
 from kinlog.sync.schemas import Mutation, MutationOperation
 from kinlog.sync.snapshots import build_snapshot
 
-OUTCOME_COLUMNS = ("outcome", "actual_at", "responsible_parent")
+# Lateness is the difference between starts_at and actual_at.
+OUTCOME_COLUMNS = ("outcome", "starts_at", "actual_at", "responsible_parent")
 
 
 def apply_mutation(batch: PushBatch, mutation: Mutation) -> Row:

@@ -159,11 +159,12 @@ def test_outcome_keeps_its_receipt_time_through_other_edits(owner_client):
     assert edited_event["outcomeReceivedAt"] == event["outcomeReceivedAt"] is not None
 
 
-def test_changed_outcome_details_get_a_new_receipt_time(owner_client, runtime):
+@pytest.mark.parametrize("changes", [{"responsibleParent": "coparent"}, {"startsAt": "2020-01-01T00:00:00Z"}])
+def test_changed_outcome_details_get_a_new_receipt_time(owner_client, runtime, changes):
     event = create_event(owner_client, outcome="late", responsibleParent="owner")
     runtime.clock.advance_time(timedelta(days=1))
 
-    edited_event = update_record(owner_client, "calendar_event", event["id"], responsibleParent="coparent")
+    edited_event = update_record(owner_client, "calendar_event", event["id"], **changes)
 
     assert edited_event["outcomeReceivedAt"] > event["outcomeReceivedAt"]
 
