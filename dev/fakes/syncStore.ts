@@ -2,6 +2,8 @@ import { AppError } from "@/services/api/errors";
 import type { PushRequest } from "@/types/api";
 import { randomUUID } from "node:crypto";
 
+const PULL_PAGE_VERSION_COUNT = 500;
+
 type StoredRecord = Record<string, unknown> & { syncVersion: number };
 
 /** The records and files of the in-memory API. It accepts every mutation and creates no revisions. */
@@ -56,15 +58,22 @@ export class InMemorySyncStore {
   }
 
   pullChanges(since: number): object {
+    const nextCursor = Math.min(
+      since + PULL_PAGE_VERSION_COUNT,
+      this.syncVersion,
+    );
     return {
       changes: [...this.changesById.values()]
-        .filter(({ record }) => record.syncVersion > since)
+        .filter(
+          ({ record }) =>
+            record.syncVersion > since && record.syncVersion <= nextCursor,
+        )
         .sort(
           (first, second) =>
             first.record.syncVersion - second.record.syncVersion,
         ),
-      nextCursor: this.syncVersion,
-      hasMore: false,
+      nextCursor,
+      hasMore: nextCursor < this.syncVersion,
       latestAppliedAt: null,
       syncEpoch: this.syncEpoch,
     };
