@@ -1,8 +1,11 @@
 import type { MutableEntityType } from "@/services/database/schema/sync";
 
 export type SyncSummary = {
-  /** "waiting" means that the server is unreachable, and "failed" that an item needs the user. */
-  state: "synced" | "syncing" | "waiting" | "failed";
+  /**
+   * "initial" means that the server has never answered, "waiting" that it is unreachable, and
+   * "failed" that an item needs the user.
+   */
+  state: "initial" | "synced" | "syncing" | "waiting" | "failed";
   /** The number of records and files that exist only on this device. */
   unsyncedCount: number;
 };

@@ -10,6 +10,7 @@ import { IncidentCard } from "@/components/incidents/IncidentCard";
 import { QueryContent } from "@/components/QueryContent";
 import { Screen } from "@/components/Screen";
 import { SectionHeading } from "@/components/SectionHeading";
+import { RecordsNotLoadedState } from "@/components/sync/RecordsNotLoadedState";
 import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { SPACING } from "@/constants/theme";
@@ -24,6 +25,7 @@ export function TimelineScreen({ route }: ScreenProps<"Timeline">): ReactNode {
     references,
     filter,
     matchCount,
+    hasSynced,
     handleFilterChange,
     handleFilterReset,
     handleEndReached,
@@ -105,7 +107,6 @@ export function TimelineScreen({ route }: ScreenProps<"Timeline">): ReactNode {
             key={listKey}
             data={rows}
             keyExtractor={({ key }) => key}
-
             keyboardDismissMode="on-drag"
             renderItem={({ item }) =>
               item.type === "heading" ? (
@@ -118,7 +119,9 @@ export function TimelineScreen({ route }: ScreenProps<"Timeline">): ReactNode {
                 />
               )
             }
-            ListEmptyComponent={emptyState}
+            ListEmptyComponent={
+              hasSynced ? emptyState : <RecordsNotLoadedState />
+            }
             onEndReached={handleEndReached}
             onEndReachedThreshold={1}
           />

@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { AppError } from "@/services/api/errors";
 import { createRecord, type WriteContext } from "@/services/sync/localWrites";
+import { createFakeAdapters } from "@/test-utils/fakeAdapters";
 import { createCategory, createIncident } from "@/test-utils/incidentRecords";
 import { openTimeline } from "@/test-utils/incidentScreens";
 import { enterText, pressButton, pressControl } from "@/test-utils/renderApp";
@@ -26,6 +28,19 @@ test("the empty state leads to the editor", async () => {
   await pressButton("Log incident");
 
   expect(await screen.findByText("What happened")).toBeVisible();
+});
+
+test("a failed first pull is not shown as an empty account", async () => {
+  const adapters = createFakeAdapters();
+  adapters.server.setHandler("GET /sync/pull", () => {
+    throw new AppError("service_unavailable", "database is unavailable");
+  });
+
+  await openTimeline({ adapters });
+
+  expect(
+    await screen.findByText(/as soon as this phone connects/),
+  ).toBeOnTheScreen();
 });
 
 test.each([

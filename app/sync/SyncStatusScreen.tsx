@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { QueryContent } from "@/components/QueryContent";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
+import { RecordsNotLoadedState } from "@/components/sync/RecordsNotLoadedState";
 import { UnsyncedItemCard } from "@/components/sync/UnsyncedItemCard";
 import { Text } from "@/components/Text";
 import { SPACING } from "@/constants/theme";
@@ -19,6 +20,7 @@ export function SyncStatusScreen(): ReactNode {
     query,
     unsyncedCount,
     uploadProgress,
+    hasSynced,
     isOnline,
     isBackingUp,
     errorMessage,
@@ -76,11 +78,15 @@ export function SyncStatusScreen(): ReactNode {
               ) : null
             }
             ListEmptyComponent={
-              <EmptyState
-                icon="cloud-check-outline"
-                title="Everything is backed up"
-                message="Your saved records and files are in your account. Sign in on another phone to get them back."
-              />
+              hasSynced ? (
+                <EmptyState
+                  icon="cloud-check-outline"
+                  title="Everything is backed up"
+                  message="Your saved records and files are in your account. Sign in on another phone to get them back."
+                />
+              ) : (
+                <RecordsNotLoadedState />
+              )
             }
           />
         )}

@@ -9,6 +9,7 @@ import { formatCount } from "@/domain/formatting";
 import type { SyncSummary } from "@/types/sync";
 
 const ICONS: Record<SyncSummary["state"], IconName> = {
+  initial: "cloud-download-outline",
   synced: "cloud-check-outline",
   syncing: "cloud-upload-outline",
   waiting: "cloud-off-outline",
@@ -16,6 +17,7 @@ const ICONS: Record<SyncSummary["state"], IconName> = {
 };
 
 function getLabel({ state, unsyncedCount }: SyncSummary): string {
+  if (state === "initial") return "Your records haven't loaded yet";
   if (state === "synced") return "Everything is backed up";
   if (state === "syncing") return "Backing up…";
   return `${formatCount(unsyncedCount, "item")} ${state === "waiting" ? "waiting to back up" : "not backed up"}`;

@@ -20,6 +20,7 @@ import {
 } from "@/domain/incidents/timelineRows";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
+import { useHasSynced } from "@/hooks/sync/useHasSynced";
 import { getIncidentReferences } from "@/services/database/queries/incidentReferences";
 import {
   countIncidents,
@@ -37,6 +38,7 @@ type TimelineState = {
   matchCount: number | null;
   /** Changes with the filter, so that new results start at the top. */
   listKey: string;
+  hasSynced: boolean;
   handleFilterChange: (changes: IncidentFilter) => void;
   handleFilterReset: () => void;
   handleEndReached: () => void;
@@ -94,6 +96,7 @@ export function useTimeline(
     filter,
     matchCount,
     listKey: JSON.stringify(deferredFilter),
+    hasSynced: useHasSynced(),
     handleFilterChange: (changes) =>
       setFilter((current) => ({ ...current, ...changes })),
     handleFilterReset: () => setFilter({}),

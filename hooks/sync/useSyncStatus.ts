@@ -17,6 +17,7 @@ import { listUnsyncedRecords } from "@/services/sync/unsyncedRecords";
 import type { UploadProgress } from "@/types/files";
 import type { RecordKey, UnsyncedItem } from "@/types/sync";
 
+import { useHasSynced } from "./useHasSynced";
 import { useSyncError, useSyncSummary } from "./useSyncSummary";
 import { useUploadProgress } from "./useUploadProgress";
 
@@ -26,6 +27,7 @@ type SyncStatusState = {
   query: UseQueryResult<UnsyncedItem[]>;
   unsyncedCount: number;
   uploadProgress: UploadProgress;
+  hasSynced: boolean;
   isOnline: boolean;
   isBackingUp: boolean;
   errorMessage: string | null;
@@ -113,6 +115,7 @@ export function useSyncStatus(): SyncStatusState {
     query: useLocalQuery(["unsyncedItems"], listUnsyncedItems),
     unsyncedCount: useSyncSummary().unsyncedCount,
     uploadProgress: useUploadProgress(),
+    hasSynced: useHasSynced(),
     isOnline: useIsOnline(),
     isBackingUp: backup.isPending,
     errorMessage: syncError ? getErrorMessage(syncError) : null,

@@ -6,6 +6,8 @@ import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { listUnsyncedRecords } from "@/services/sync/unsyncedRecords";
 import type { SyncSummary } from "@/types/sync";
 
+import { useHasSynced } from "./useHasSynced";
+
 export function useSyncError(): unknown {
   const engine = useSync();
   return useSyncExternalStore(
@@ -17,13 +19,14 @@ export function useSyncError(): unknown {
 export function useSyncSummary(): SyncSummary {
   const isOnline = useIsOnline();
   const syncError = useSyncError();
+  const hasSynced = useHasSynced();
   const { data: records } = useLocalQuery(
     ["unsyncedRecords"],
     listUnsyncedRecords,
   );
 
   function getState(): SyncSummary["state"] {
-    if (records?.length === 0) return "synced";
+    if (records?.length === 0) return hasSynced ? "synced" : "initial";
     if (records?.some(({ errorCode }) => errorCode)) return "failed";
     return records && (!isOnline || syncError) ? "waiting" : "syncing";
   }
