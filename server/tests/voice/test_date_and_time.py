@@ -3,12 +3,13 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from tests.voice.builders import RECORDED_AT, extract_draft
+from tests.voice.builders import RECORDED_AT, build_records, extract_draft
 
 
 @pytest.mark.parametrize(
     ("phrase", "expected_date"),
     [
+        ("to-day at lunch", "2027-03-10"),
         ("this arvo", "2027-03-10"),
         ("last night", "2027-03-09"),
         ("the day before yesterday", "2027-03-08"),
@@ -61,6 +62,10 @@ def test_incident_date_outranks_date_of_discovery():
     assert extract_draft("I only found out today that he left them alone on Saturday.").date == date(2027, 3, 6)
 
 
+def test_event_that_has_just_happened_has_recording_date():
+    assert extract_draft("He's only just brought them back.").date == RECORDED_AT.date()
+
+
 def test_tonight_spoken_after_midnight_is_previous_date():
     fields = extract_draft("She threw up at ten tonight.", RECORDED_AT.replace(hour=0, minute=30))
 
@@ -89,6 +94,7 @@ def test_time_after_midnight_moves_night_to_next_date():
         ("at twenty-five to one", "12:35"),
         ("at half six this morning", "06:30"),
         ("around ten o'clock last night", "22:00"),
+        ("at half past for", "16:30"),
         ("at noon", "12:00"),
         ("at ten to midnight", "23:50"),
         ("at twelve thirty a.m.", "00:30"),
@@ -104,6 +110,8 @@ def test_spoken_time_is_parsed(phrase, expected_time):
     "text",
     [
         "She is seven and she has a fever.",
+        "He left them alone. The eldest is nine.",
+        "Mediation has been moved to the ninth of April at 10 a.m.",
         "He paid two fifty in child support.",
         "We waited for two hours and he never came.",
         "He left her alone at 12 Mill Road.",
@@ -131,6 +139,12 @@ def test_time_is_blank_without_one_definite_past_time(text):
 )
 def test_late_handover_uses_arrival_time(text):
     assert extract_draft(text).time == time(17, 40)
+
+
+def test_name_begins_new_clause_without_punctuation():
+    text = "handover was meant to be five brett turned up at twenty to six"
+
+    assert extract_draft(text, records=build_records(contacts={"Brett": "coparent"})).time == time(17, 40)
 
 
 def test_missed_visit_uses_due_time():

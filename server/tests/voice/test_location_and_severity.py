@@ -52,6 +52,7 @@ def test_location_is_blank_without_scene(text):
         ("This one's a five because she was terrified.", 5),
         ("four out of five i reckon", 4),
         ("3/5.", 3),
+        ("Maybe to out of five.", 2),
         ("On a scale of one to five, it's a two.", 2),
         ("I'd give it a solid four.", 4),
         ("I'd rate this one a three.", 3),

@@ -46,6 +46,17 @@ def test_misrecognized_name_selects_record(phrase, expected_name):
 
 
 @pytest.mark.parametrize(
+    ("phrase", "name"), [("Neve", "Niamh"), ("Shaun", "Sean"), ("Jemma", "Gemma"), ("Terek", "Tariq")]
+)
+def test_name_is_matched_by_pronunciation(phrase, name):
+    assert extract_names(f"I spoke to {phrase} about it.", contacts={name: "other"}) == [name]
+
+
+def test_one_syllable_name_with_another_vowel_selects_no_record():
+    assert extract_names("I spoke to Tim about it.", contacts={"Tom": "other"}) == []
+
+
+@pytest.mark.parametrize(
     "phrase", ["Oliver", "Stephanie", "my dad", "my ex's girlfriend", "the other kids", "one of the kids"]
 )
 def test_other_person_selects_no_record(phrase):
@@ -55,6 +66,14 @@ def test_other_person_selects_no_record(phrase):
 @pytest.mark.parametrize("phrase", ["the kids", "both children", "my girls"])
 def test_plural_selects_all_children(phrase):
     assert extract_names(f"I collected {phrase}.") == ["Olivia Reyes", "Zoë"]
+
+
+def test_absent_children_are_excluded():
+    assert extract_names("We had an argument. The kids weren't with us.") == []
+
+
+def test_children_who_came_home_late_are_selected():
+    assert extract_names("The kids weren't home until nine.") == ["Olivia Reyes", "Zoë"]
 
 
 def test_gendered_plural_selects_none_of_three_children():

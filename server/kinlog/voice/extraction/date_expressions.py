@@ -95,6 +95,7 @@ def list_past_dates(recorded_at: datetime, max_age_days: int = MAX_AGE_DAYS) -> 
 
 DATE_RULES: list[tuple[str, DateResolver]] = [
     (r"today|tonight|this (?:morning|afternoon|arvo|evening|lunchtime)|just now", resolve_today),
+    (r"(?:\w+'s|\w+'ve|has|have) (?:only )?just (?:brought|dropped|picked|collected|arrived|left)", resolve_today),
     (rf"(?:it's|it is|today's|today is) (?:{WEEKDAY})", resolve_today),
     (r"yesterday|last night|(?:the )?(?:day before yesterday|night before last)", resolve_yesterday),
     (

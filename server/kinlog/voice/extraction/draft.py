@@ -19,10 +19,11 @@ def extract_fields(text: str, recorded_at: datetime, records: WorkspaceRecords) 
     name_mentions = find_name_mentions(transcript, records.contacts + records.children)
     named_records = select_named_records(name_mentions)
     contacts = extract_contacts(transcript, records, named_records)
-    note = normalize_note(replace_names_with_pronouns(transcript, name_mentions))
+    pronoun_transcript = replace_names_with_pronouns(transcript, name_mentions)
+    note = normalize_note(pronoun_transcript)
     kind = classify_note(note, contacts)
     category = extract_category(note, kind, records.categories)
-    incident_date, incident_time = extract_date_and_time(transcript, recorded_at, kind)
+    incident_date, incident_time = extract_date_and_time(pronoun_transcript, recorded_at, kind)
     return DraftFields(
         category_id=category.id if category else None,
         date=incident_date,

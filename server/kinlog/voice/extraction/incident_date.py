@@ -57,7 +57,7 @@ def is_excluded_date(mention: Mention[date | None]) -> bool:
 
 
 def is_secondary_date(mention: Mention[date | None]) -> bool:
-    states_current_day = mention.text.startswith(("it's", "it is"), mention.start)
+    states_current_day = mention.text.startswith(("it's", "it is"), mention.start) or " just " in mention.spoken_text
     return states_current_day or mention.is_preceded_by(SECONDARY_PREFIX) or mention.is_followed_by(SECONDARY_SUFFIX)
 
 

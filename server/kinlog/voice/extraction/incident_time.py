@@ -5,13 +5,12 @@ from datetime import UTC, date, datetime, time, timedelta
 
 from kinlog.voice.extraction.mentions import CLAUSE_WORDS, FUTURE_CONTEXT, Mention
 from kinlog.voice.extraction.meridiem import resolve_minute_of_day
-from kinlog.voice.extraction.time_expressions import HEDGE, SpokenTime, find_time_mentions
+from kinlog.voice.extraction.time_expressions import APPOINTMENT, HEDGE, SpokenTime, find_time_mentions
 from kinlog.voice.extraction.topics import IncidentKind
 from kinlog.voice.extraction.transcript import Transcript
 
 MINUTES_PER_DAY = 24 * 60
 
-APPOINTMENT = r"(?:hand ?over|hand ?off|change ?over|exchange|pick ?up|drop ?off|collection|swap|visit|contact|return)"
 DUE_PREFIX = (
     r"\b(?:supposed to|meant to|due|should|should've|scheduled|agreed|arranged|booked|expect\w+|promised|planned"
     r"|set for|down for|was to|(?:was|were) (?:going to|meeting|coming)"
@@ -41,6 +40,7 @@ END_PREFIX = rf"\b(?:till|til|until|gave up at|went home at|left at) {HEDGE}"
 CURRENT_PREFIX = rf"\b(?:it's|it is) (?:now |already )?{HEDGE}"
 EXCLUDED_PREFIX = (
     rf"{FUTURE_CONTEXT}|\b(?:tomorrow|next (?:week|time|\w+day)) {CLAUSE_WORDS}"
+    rf"|(?:'s|\bhas|\bis) (?:been |now )?(?:moved|postponed|rebooked|rescheduled|adjourned) {CLAUSE_WORDS}"
     r"|\b(?:not|not at|(?:opens|closes|shuts) at) "
 )
 NOT_ARRIVED_SUFFIX = r"(?: now)?,? (?:[\w']+ ){0,3}still\b"

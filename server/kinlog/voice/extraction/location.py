@@ -60,7 +60,7 @@ def compile_place_pattern() -> re.Pattern[str]:
     modifier = rf"(?:(?!(?:{non_modifier}) )(?:st\.|dr\.|[\w'&]+) )"
     return re.compile(
         rf"(?<![\w'])(?=({DETERMINER}?{modifier}{{0,4}}{build_word_pattern('place_nouns')}(?:'s)?)(?![\w'])"
-        rf"(?! {build_word_pattern('compound_nouns')}s?\b))"
+        rf"(?! {build_word_pattern('compound_nouns')}s?\b(?! before (?:yesterday|last))))"
     )
 
 

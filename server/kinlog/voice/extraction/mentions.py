@@ -16,7 +16,7 @@ FUTURE_CONTEXT = (
     rf"|\bi (?:need|have|plan) to|(?:^|\. )going to) (?!(?:say|log|note|record|write)\b){CLAUSE_WORDS}"
 )
 CORRECTION_MARKER = (
-    r"(?:sorry|no|nope|nah|wait|actually|i mean|i meant|rather|correction|hang on|hold on|make (?:that|it)"
+    r"(?:sorry|no|nope|nah|wait|weight|actually|i mean|i meant|rather|correction|hang on|hold on|make (?:that|it)"
     r"|scratch that|(?:i )?tell a lie|that's (?:wrong|not right)|i'm wrong|my mistake|what am i saying|excuse me)"
 )
 CORRECTION_FILLER = (

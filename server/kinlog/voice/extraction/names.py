@@ -3,11 +3,10 @@
 import re
 from collections.abc import Iterator
 
-from rapidfuzz.distance import Levenshtein
-
 from kinlog.voice.extraction.mentions import Mention, apply_corrections, create_mention, remove_overlaps
+from kinlog.voice.extraction.phonetics import build_phonetic_key, differs_only_in_vowels, is_short_form, is_similar_key
 from kinlog.voice.extraction.records import NamedRecord
-from kinlog.voice.extraction.transcript import Transcript, apply_replacements, parse_transcript, split_words
+from kinlog.voice.extraction.transcript import Transcript, parse_transcript, split_words
 from kinlog.voice.extraction.vocabulary import is_common_word, load_word_list
 
 # Each pattern lists the forms of one title.
@@ -17,18 +16,10 @@ FAMILY_TITLES = ["aunt|auntie|aunty", "uncle", "grandma|granny|gran|grandmother|
 FAMILY_TITLES += ["grandpa|grandad|granddad|grandfather|gramps"]
 TITLES = FORMAL_TITLES + FAMILY_TITLES
 
-PHONETIC_REPLACEMENTS = [
-    (r"[^a-z]", ""),
-    (r"ph|v", "f"),
-    (r"c(?=[eiy])|z", "s"),
-    (r"ck|ch(?=[lr])|c(?!h)|q", "k"),
-    (r"x", "ks"),
-    (r"(?:eigh|ey|ie|(?<=o)e)$|y|ee", "i"),
-    (r"(?<=[^cst])h", ""),
-    (r"(.)\1", r"\1"),
-]
 NON_NAME_PREFIX = r"\b(?:a|an|the|my|his|their|our|your|this|i|he|she|we|they|it|you|no|last|next|in) "
-NON_NAME_SUFFIX = r" (?:be|have|not|i|you|we|it|the|a|this|that|holidays?|break|camp|\d+\w*|first|second|third)\b"
+NON_NAME_SUFFIX = (
+    r" (?:be|have|not|i|you|we|it|the|a|this|that|holidays?|break|camp|period|\d+\w*|first|second|third)\b"
+)
 
 # The value lists every record that the spoken name fits equally well.
 NameMention = Mention[list[NamedRecord]]
@@ -108,7 +99,9 @@ def find_misspelled_names(transcript: Transcript, records: list[NamedRecord]) ->
             for name_key, record in name_keys
             if spoken_key == name_key
             or ((is_capitalized or not transcript.has_capitalization) and is_similar_key(spoken_key, name_key))
-            or (is_proper_noun and is_short_form(spoken_key, name_key))
+            or (
+                is_proper_noun and (is_short_form(spoken_key, name_key) or differs_only_in_vowels(spoken_key, name_key))
+            )
         }
         if similar_records:
             yield create_mention(list(similar_records), match)
@@ -118,20 +111,3 @@ def find_misspelled_names(transcript: Transcript, records: list[NamedRecord]) ->
         joined_records = [record for name_key, record in name_keys if len(name_key) > 4 and name_key == spoken_key]
         if joined_records and not {match[2], match[3]} <= load_word_list("function_words"):
             yield Mention(joined_records, match.string, *match.span(1))
-
-
-def build_phonetic_key(word: str) -> str:
-    return apply_replacements(word, PHONETIC_REPLACEMENTS)
-
-
-def is_similar_key(spoken_key: str, name_key: str) -> bool:
-    """Short names allow no edit, since one edit turns Tom into Tim."""
-    key_length = min(len(spoken_key), len(name_key))
-    max_distance = 0 if key_length < 5 else 1 if key_length < 8 else 2
-    return spoken_key[:1] == name_key[:1] and Levenshtein.distance(spoken_key, name_key) <= max_distance
-
-
-def is_short_form(spoken_key: str, name_key: str) -> bool:
-    """For example Dan or Danny for Daniel."""
-    stems = {spoken_key, re.sub(r"[eio]$", "", spoken_key)}
-    return any(len(stem) >= 3 and name_key.startswith(stem) for stem in stems)

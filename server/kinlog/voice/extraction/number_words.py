@@ -19,12 +19,20 @@ UNIT_WORDS = [word for word, value in NUMBER_VALUES.items() if 1 <= value <= 9]
 NUMBER_PATTERN = re.compile(
     rf"\b(?:(?:{'|'.join(TENS)}) (?:{'|'.join(UNIT_WORDS)})|{'|'.join(NUMBER_VALUES)})(?=(?:ish)?\b)"
 )
+HOMOPHONE_DIGITS = {"won": "1", "to": "2", "too": "2", "free": "3", "for": "4", "ate": "8"}
+HOMOPHONE = "|".join(HOMOPHONE_DIGITS)
+# Contexts in which only a number makes sense.
+HOMOPHONE_PATTERN = re.compile(
+    rf"\b(?:{HOMOPHONE})(?= out of 5\b| o'clock)|(?:(?<=severity )|(?<=level ))(?:{HOMOPHONE})(?=[.,]|$)"
+    rf"|(?:(?<=half past )|(?<=quarter past ))(?:{HOMOPHONE})\b"
+)
 SPOKEN_ZERO_PATTERN = re.compile(r"(?<=\d) oh? (?=\d\b)")
 
 
 def replace_number_words(text: str) -> str:
     """For example "twenty first" becomes "21th", and "eight oh five" becomes "8 05". Every ordinal ends in "th"."""
     text = NUMBER_PATTERN.sub(format_number, text)
+    text = HOMOPHONE_PATTERN.sub(lambda match: HOMOPHONE_DIGITS[match.group()], text)
     text = re.sub(r"(?<=\d)(?:st|nd|rd)\b", "th", text)
     return SPOKEN_ZERO_PATTERN.sub(" 0", text)
 

@@ -11,16 +11,22 @@ PARENT = r"(?:dad|daddy|father|mum|mummy|mom|mommy|mam|mother)"
 RELATION_PATTERNS = {
     ContactRelation.COPARENT: (
         rf"\b(?:(?:my|the) (?:ex|co ?parent|other parent|former (?:husband|wife|partner))"
-        rf"|(?:their|his|her|(?:kids|boys|girls|twins)'?|(?:children|kid|son|daughter|child)'s) {PARENT}"
+        rf"|(?:their|his|her|(?:kids|boys|girls|twins)'?|(?:children|kid|son|daughter|child)'s) {PARENT}s?"
         r"|(?:at|from|to) (?:dad|daddy|mum|mummy|mom|mommy)(?='s)|^ex)\b"
         r"(?! in law|(?: husband| wife)?'s (?:new )?(?:girlfriend|boyfriend|partner|wife|husband|sister|brother"
         rf"|lawyer|solicitor|attorney|friend|mate|{PARENT})\b)"
     ),
     ContactRelation.LAWYER: r"\bmy (?:lawyer|solicitor|attorney|barrister)\b",
 }
+ABSENCE_SUFFIX = (
+    r" (?:was|were)(?:n't| not) (?:even )?(?:there|involved|present|with (?:us|me|them)|home|around)\b"
+    # "They weren't home until nine" describes the incident, not an absence from it.
+    r"(?! (?:until|till|by|on time|in time|yet|when i))"
+)
 ALL_CHILDREN_PATTERN = re.compile(
     r"(?:(?<!one of )\b(?:the|my|our|both|all three|all four) (?:two |three |four )?|^|[.,] |\b(?:and|so|but) )"
     r"(?:kids|children|kiddos|kiddies|little ones|bairns|weans)\b(?! (?:in|from) (?:his|her) class|'s hospital)"
+    rf"(?!{ABSENCE_SUFFIX})"
 )
 # With more than two children, these phrases can mean a subset.
 CHILD_PAIR_PATTERN = re.compile(r"(?<!one of )\b(?:the|my|our|both) (?:two )?(?:girls|boys|twins|daughters|sons)\b")
@@ -28,7 +34,6 @@ ONLY_CHILD_PATTERN = re.compile(
     r"\b(?:(?:my|our) (?:little )?(?:son|daughter|boy|girl|kid|child|baby|toddler)|the (?:baby|little one|bub))\b"
 )
 NEGATION_PREFIX = r"\b(?:not|it wasn't|nothing to do with|not about) "
-ABSENCE_SUFFIX = r" (?:wasn't|was not) (?:even )?(?:there|involved|present|with (?:us|me|them)|home|around)\b"
 
 
 def select_named_records(mentions: list[NameMention]) -> set[NamedRecord]:

@@ -14,6 +14,7 @@ HEDGE = (
     r"|before|past|close to|bang on|dead on),? ){0,3}"
 )
 DAY = rf"(?:today|tonight|yesterday|night|morning|afternoon|arvo|evening|{WEEKDAY})"
+APPOINTMENT = r"(?:hand ?over|hand ?off|change ?over|exchange|pick ?up|drop ?off|collection|swap|visit|contact|return)"
 HOUR = r"(?P<hour>2[0-3]|[01]?\d|noon|midday|midnight)"
 SUFFIX = r"(?P<oclock> oclock)?(?: ish)?(?: (?P<meridiem>am|pm))?"
 TIME_PATTERNS = [
@@ -40,7 +41,8 @@ QUANTITY_PREFIX = (
 )
 TIME_PREPOSITION = rf"\b(?:at|till|til|until),? {HEDGE}"
 TIME_PREFIX = (
-    r"(?:\b(?:by|for|from|since|around|about|round|gone|nearly|almost|after|before|was|is|it's|be|says?|said|agreed"
+    r"(?:\b(?:by|for|from|since|around|about|round|gone|nearly|almost|after|before|it's|be|says?|said|agreed"
+    rf"|(?:it|which|time|appointment|{APPOINTMENT})(?: \w+)? (?:was|is)"
     rf"|due|due back|instead of|not|between|{DAY}),? ){HEDGE}"
 )
 PHRASE_END = (

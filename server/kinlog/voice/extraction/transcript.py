@@ -9,6 +9,7 @@ PUNCTUATION_REPLACEMENTS = [
     (r"[\u2010\u2011]", "-"),
     (r"[\"\u201c\u201d\u00ad\u200b-\u200f\ufeff]", ""),
     (r"\s+", " "),
+    (r"\b([Tt]o)-(day|night|morrow)\b", r"\1\2"),
     (r" ?(?:[\u2013\u2014()]|--+| - |\.\.\.) ?", ", "),
     (r",? ?\b(?:[Uu]m+|[Uu]h+|[Ee]rm|[Hh]mm+)\b,?|, (?:like|you know),", ""),
 ]
