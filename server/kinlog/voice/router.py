@@ -35,6 +35,8 @@ def create_voice_job(
     session.commit()
     # The row is committed first, so that a crash leaves no audio file that the purge cannot find.
     service.store_audio(runtime.storage, job, audio.file)
+    service.release_lease(job, current_time)
+    session.commit()
     runtime.job_queue.enqueue_task(PROCESS_VOICE_JOB, job.id)
     return VoiceJobResponse.model_validate(job)
 

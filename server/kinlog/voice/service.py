@@ -30,8 +30,8 @@ def create_job(
         recorded_at=recorded_at,
         time_zone=time_zone,
         attempt_count=0,
-        # Already expired, so that a worker whose clock is behind can claim the job.
-        leased_until=current_time - LEASE_DURATION,
+        # The request holds the lease until the audio is stored.
+        leased_until=current_time + LEASE_DURATION,
         expires_at=current_time + UNFINISHED_JOB_RETENTION,
     )
     session.add(job)
@@ -43,6 +43,11 @@ def store_audio(storage: FileStorage, job: VoiceJob, audio_file: BinaryIO) -> No
         with temporary_path.open("wb") as temporary_file:
             shutil.copyfileobj(audio_file, temporary_file)
         storage.commit_file(temporary_path, job.storage_key)
+
+
+def release_lease(job: VoiceJob, current_time: datetime) -> None:
+    # In the past, so that a worker whose clock is behind can claim the job.
+    job.leased_until = current_time - LEASE_DURATION
 
 
 def get_job(session: Session, workspace_id: UUID, job_id: UUID) -> VoiceJob:

@@ -95,8 +95,9 @@ def test_stereo_file_without_extension_decodes_to_mono(write_upload, speech_samp
     assert len(decode_audio(write_upload(content))) / SAMPLE_RATE_HZ == pytest.approx(2, abs=0.1)
 
 
-def test_truncated_file_decodes_up_to_truncation(write_upload, speech_samples):
-    content = encode_audio(speech_samples, "flac", "flac")
+@pytest.mark.parametrize(("container_format", "codec_name"), [("adts", "aac"), ("flac", "flac")])
+def test_truncated_file_decodes_up_to_truncation(write_upload, speech_samples, container_format, codec_name):
+    content = encode_audio(speech_samples, container_format, codec_name)
 
     samples = decode_audio(write_upload(content[: len(content) // 2]))
 

@@ -168,6 +168,19 @@ def test_job_enqueued_twice_is_transcribed_once(owner_client, runtime, speech_re
     assert speech_recognizer.transcribe_samples.call_count == 1
 
 
+def test_job_is_not_processed_before_its_audio_is_stored(monkeypatch, runtime, run_pending_jobs, process_recording):
+    store_audio = service.store_audio
+
+    def requeue_and_store_audio(*arguments):
+        tasks.requeue_voice_jobs(runtime)
+        run_pending_jobs()
+        store_audio(*arguments)
+
+    monkeypatch.setattr(service, "store_audio", requeue_and_store_audio)
+
+    assert process_recording()["state"] == "done"
+
+
 def test_job_is_requeued_after_worker_crash(owner_client, runtime, crash_worker, run_pending_jobs):
     job_id = post_recording(owner_client).json()["id"]
     crash_worker()
