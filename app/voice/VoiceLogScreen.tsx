@@ -60,7 +60,7 @@ export function VoiceLogScreen(): ReactNode {
         {recorder.hasSaveFailed && (
           <Banner
             isError
-            message="Your recording couldn't be saved. Free some space on this phone, then try again before you leave this screen."
+            message="Your recording couldn't be saved. Free some space on this phone, then try again."
           >
             <Button
               isCompact

@@ -1,16 +1,24 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { FakeCallPeer } from "@/dev/fakes/callPeer";
+import { FakeConversation } from "@/dev/fakes/conversation";
 import { FAKE_AUDIO_CONTENT } from "@/dev/fakes/recorder";
 import { MAX_RECORDING_DURATION_MS } from "@/domain/voice/recording";
 import { AppError } from "@/services/api/errors";
+import { listDrafts } from "@/services/database/queries/drafts";
 import { attachments } from "@/services/database/schema/attachments";
 import { incidents } from "@/services/database/schema/incidents";
+import { storeStartedRecording } from "@/services/voice/startedRecordings";
 import { createFakeAdapters } from "@/test-utils/fakeAdapters";
 import { createCategory } from "@/test-utils/incidentRecords";
-import { pressButton, renderSignedInApp } from "@/test-utils/renderApp";
+import {
+  pressButton,
+  renderSignedInApp,
+  TEST_SESSION,
+} from "@/test-utils/renderApp";
 
 const TRANSCRIPT = "Yesterday at four he did not show up.";
-const AUDIO_BUTTON_NAME = /^Open Voice log .*\.m4a$/;
+const AUDIO_BUTTON_NAME = /^Open Voice log .*\.aac$/;
 
 async function openVoiceLog(adapters = createFakeAdapters()) {
   let categoryId = "";
@@ -102,9 +110,7 @@ test("a saved AI draft has the recorded audio attached", async () => {
   await screen.findByText("History");
 
   const [{ localPath }] = database.select().from(attachments).all();
-  expect(files.contentsByPath.get(localPath!)?.toString()).toBe(
-    FAKE_AUDIO_CONTENT,
-  );
+  expect(files.contentsByPath.get(localPath!)).toEqual(FAKE_AUDIO_CONTENT);
 });
 
 test("recording stops at the duration limit", async () => {
@@ -150,6 +156,21 @@ test("structuring can be skipped", async () => {
   expect(await findAudioAttachment()).toBeVisible();
 });
 
+test("a draft does not replace a screen that opened during structuring", async () => {
+  const { adapters, database } = await openVoiceLog();
+  const job = { id: "job", state: "processing", transcript: TRANSCRIPT };
+  adapters.server.setHandler("GET /voice/{id}", () => ({ ...job }));
+  await recordNote();
+  await screen.findByText("Structuring…");
+  await act(async () => adapters.links.openUrl("kinlog://invite/ABCD2345"));
+
+  job.state = "done";
+  await waitFor(() => expect(listDrafts(database)).toHaveLength(1));
+  await screen.findByDisplayValue(TRANSCRIPT, { includeHiddenElements: true });
+
+  expect(screen.getByDisplayValue(/ABCD/)).toBeVisible();
+});
+
 test("a recording survives a restart during its upload", async () => {
   const { adapters } = await openVoiceLog();
   adapters.server.setHandler("POST /voice", createPendingResponse);
@@ -170,6 +191,18 @@ test("a recording that a phone call interrupts can still become a draft", async 
   await pressButton("Make draft");
 
   expect(await findAudioAttachment()).toBeVisible();
+});
+
+test("an incoming Kinlog call stops the recording before it is answered", async () => {
+  const adapters = createFakeAdapters();
+  const conversation = new FakeConversation(adapters, TEST_SESSION.user.id);
+  const peer = new FakeCallPeer(adapters.sockets);
+  await openVoiceLog(adapters);
+  await startRecording();
+
+  await act(async () => peer.placeCall(conversation.id, "voice"));
+
+  await waitFor(() => expect(adapters.recorder.isMicrophoneOpen).toBe(false));
 });
 
 test("backgrounding the app stops and keeps the recording", async () => {
@@ -214,6 +247,19 @@ test("a failed save of the recording can be retried", async () => {
   await pressButton("Try again");
 
   expect(await findAudioAttachment()).toBeVisible();
+});
+
+test("a recording that a crash interrupted is offered at the next launch", async () => {
+  const adapters = createFakeAdapters();
+  const { filePath } = await adapters.recorder.startRecording();
+
+  await renderSignedInApp({
+    adapters,
+    seedRecords: ({ transaction, currentTime }) =>
+      storeStartedRecording(transaction, filePath, currentTime),
+  });
+
+  expect(await screen.findByText("1 unfinished voice log")).toBeVisible();
 });
 
 test("a denied microphone permission disables recording", async () => {

@@ -44,6 +44,7 @@ export const browserRecorderAdapter: RecorderAdapter = {
     recorder.start();
     const startTimeMs = performance.now();
     return {
+      filePath: crypto.randomUUID(),
       getStatus: () => ({
         durationMs: performance.now() - startTimeMs,
         levelDecibels: measureLevelDecibels(analyser),
@@ -57,9 +58,12 @@ export const browserRecorderAdapter: RecorderAdapter = {
         return {
           uri,
           extension: "weba",
+          endTime: new Date(),
           deleteFile: () => URL.revokeObjectURL(uri),
         };
       },
     };
   },
+  // MediaRecorder buffers in memory, so nothing outlives the page.
+  findRecordedFile: () => null,
 };

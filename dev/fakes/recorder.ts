@@ -1,17 +1,21 @@
 import type {
+  RecordedFile,
   RecorderAdapter,
   RecordingStatus,
 } from "@/services/device/recorder/types";
+import { randomUUID } from "node:crypto";
 
 import { createDataUri } from "./files";
 
-export const FAKE_AUDIO_CONTENT = "\0\0\0\x14ftypM4A \0\0\0\0M4A ";
+/** One ADTS frame. */
+export const FAKE_AUDIO_CONTENT = Buffer.from("fff15040017ffc01182007", "hex");
 
-/** Tests assign `isPermissionGranted` and `status`, and read `isMicrophoneOpen`. */
+/** Tests assign `isPermissionGranted` and `status`, and read `isMicrophoneOpen` and `filesByPath`. */
 type FakeRecorderAdapter = RecorderAdapter & {
   isPermissionGranted: boolean;
   isMicrophoneOpen: boolean;
   status: RecordingStatus;
+  filesByPath: Map<string, RecordedFile>;
 };
 
 export function createFakeRecorderAdapter(): FakeRecorderAdapter {
@@ -19,22 +23,29 @@ export function createFakeRecorderAdapter(): FakeRecorderAdapter {
     isPermissionGranted: true,
     isMicrophoneOpen: false,
     status: { durationMs: 20_000, levelDecibels: -20, isInterrupted: false },
+    filesByPath: new Map(),
     requestPermission: async () => adapter.isPermissionGranted,
     hasPermission: async () => adapter.isPermissionGranted,
     async startRecording() {
+      const filePath = randomUUID();
+      const recordedFile = {
+        uri: createDataUri(FAKE_AUDIO_CONTENT),
+        extension: "aac",
+        endTime: new Date(),
+        deleteFile: () => adapter.filesByPath.delete(filePath),
+      };
+      adapter.filesByPath.set(filePath, recordedFile);
       adapter.isMicrophoneOpen = true;
       return {
+        filePath,
         getStatus: () => adapter.status,
         async stopRecording() {
           adapter.isMicrophoneOpen = false;
-          return {
-            uri: createDataUri(FAKE_AUDIO_CONTENT),
-            extension: "m4a",
-            deleteFile: () => {},
-          };
+          return recordedFile;
         },
       };
     },
+    findRecordedFile: (filePath) => adapter.filesByPath.get(filePath) ?? null,
   };
   return adapter;
 }

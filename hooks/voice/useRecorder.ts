@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { useAdapters } from "@/context/AdaptersContext";
-import { useIsInCall } from "@/context/CallContext";
+import { useCallSession } from "@/context/CallContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import {
   MAX_RECORDING_DURATION_MS,
@@ -11,7 +11,10 @@ import {
 } from "@/domain/voice/recording";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { logError } from "@/services/logger";
-import { RecordingSession } from "@/services/voice/recordingSession";
+import {
+  type RecordingSession,
+  startRecordingSession,
+} from "@/services/voice/recordingSession";
 
 const STATUS_INTERVAL_MS = 100;
 const METER_BAR_COUNT = 28;
@@ -44,7 +47,7 @@ export function useRecorder(
   const { recorder, security, system } = useAdapters();
   const workspace = useWorkspace();
   const navigation = useAppNavigation();
-  const isInCall = useIsInCall();
+  const callSession = useCallSession();
   const [activeSession, setActiveSession] = useState<RecordingSession | null>(
     null,
   );
@@ -54,10 +57,10 @@ export function useRecorder(
     async mutationFn() {
       // iOS suppresses haptics while the microphone is open.
       system.playHaptic("impact");
-      const activeRecording = await recorder.startRecording();
-      if (navigation.isFocused())
-        setActiveSession(new RecordingSession(workspace, activeRecording));
-      else (await activeRecording.stopRecording()).deleteFile();
+      const isCancelled = (): boolean => !navigation.isFocused();
+      setActiveSession(
+        await startRecordingSession(workspace, recorder, isCancelled),
+      );
     },
     onError: (error) => logError("startRecording", error),
   });
@@ -101,7 +104,9 @@ export function useRecorder(
       durationMs,
       levels: [...progress.levels.slice(1), toMeterLevel(levelDecibels)],
     });
-    if (isInterrupted || isInCall) saveSession(activeSession, "interrupted");
+    // On iOS, even the ringtone switches the audio session to a category without input.
+    const hasCall = callSession !== null && callSession.state.phase !== "ended";
+    if (isInterrupted || hasCall) saveSession(activeSession, "interrupted");
     else if (durationMs >= MAX_RECORDING_DURATION_MS)
       saveSession(activeSession, "finished");
   });
@@ -109,7 +114,7 @@ export function useRecorder(
   useEffect(() => {
     if (!activeSession) return;
     const statusTimer = setInterval(() => updateProgress(), STATUS_INTERVAL_MS);
-    // The OS can terminate a backgrounded app, and an M4A file that was never closed is unreadable.
+    // expo-audio would pause in the background and resume later, which leaves an unmarked gap in the audio.
     const unsubscribe = security.subscribeToForeground((isForeground) => {
       if (!isForeground) handleInterruption();
     });

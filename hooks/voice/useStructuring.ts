@@ -1,3 +1,4 @@
+import { StackActions } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { useIsOnline } from "@/context/ConnectivityContext";
@@ -32,8 +33,11 @@ export function useStructuring(): StructuringState {
   ): void {
     setActiveRecording(null);
     try {
-      navigation.replace("IncidentEditor", {
-        incidentId: moveRecordingToDraft(workspace, recording, result),
+      const incidentId = moveRecordingToDraft(workspace, recording, result);
+      navigation.dispatch({
+        ...StackActions.replace("IncidentEditor", { incidentId }),
+        // Without `target`, the action replaces the top screen, which a link or a shared file may have opened.
+        target: navigation.getState().key,
       });
     } catch (error) {
       showErrorToast(error);

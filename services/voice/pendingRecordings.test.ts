@@ -1,17 +1,17 @@
 import { createFakeWorkspace } from "@/dev/fakes/workspace";
 import { listDrafts } from "@/services/database/queries/drafts";
+import { pendingRecordings } from "@/services/database/schema/voice";
 import { PENDING_RECORDING } from "@/test-utils/voiceRecords";
 
 import {
   deletePendingRecording,
   moveRecordingToDraft,
-  storePendingRecording,
 } from "./pendingRecordings";
 
 async function createWorkspaceWithDraft() {
   const workspace = await createFakeWorkspace();
   await workspace.files.writeText(PENDING_RECORDING.file.localPath, "audio");
-  storePendingRecording(workspace, PENDING_RECORDING);
+  workspace.database.insert(pendingRecordings).values(PENDING_RECORDING).run();
   moveRecordingToDraft(workspace, PENDING_RECORDING, {});
   return workspace;
 }

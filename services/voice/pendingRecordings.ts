@@ -19,15 +19,6 @@ export function listPendingRecordings(database: Database): PendingRecording[] {
     .all();
 }
 
-export function storePendingRecording(
-  workspace: Workspace,
-  recording: PendingRecording,
-): void {
-  runLocalWrite(workspace, ({ transaction }) =>
-    transaction.insert(pendingRecordings).values(recording).run(),
-  );
-}
-
 /** Throws if the row is absent, because its file then belongs to a draft or has been deleted. */
 function deleteRecordingRow(database: Database, recordingId: string): void {
   const deletedRows = database

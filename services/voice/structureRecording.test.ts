@@ -55,6 +55,21 @@ test("polling continues after a transient failure", async () => {
   });
 });
 
+test("polling continues on a connection that fails intermittently", async () => {
+  let pollCount = 0;
+
+  const result = await runStructuring(() => {
+    pollCount += 1;
+    if (pollCount % 2 === 1)
+      throw new AppError("network_error", "connection reset");
+    return pollCount < 100
+      ? PROCESSING_JOB
+      : { state: "done", transcript: "He was late." };
+  });
+
+  expect(result).toEqual({ transcript: "He was late." });
+});
+
 test("polling ends after an abort", async () => {
   const abortController = new AbortController();
   const handlePoll = jest.fn(() => {

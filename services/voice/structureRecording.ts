@@ -13,7 +13,7 @@ import type { Workspace } from "@/services/workspace";
 import type { VoiceJobResponse } from "@/types/api";
 
 const POLL_INTERVAL_MS = 500;
-const MAX_FAILED_POLL_COUNT = 5;
+const MAX_CONSECUTIVE_FAILURE_COUNT = 20;
 const PROCESSING_TIMEOUT_MS = 3 * 60 * 1000;
 
 // The general message for most codes asks for a retry, which the editor does not offer.
@@ -45,7 +45,7 @@ async function waitForJob(
   signal: AbortSignal,
 ): Promise<VoiceJobResponse> {
   let job = createdJob;
-  let failedPollCount = 0;
+  let failureCount = 0;
   const deadlineMs = Date.now() + PROCESSING_TIMEOUT_MS;
   while (
     job.state === "processing" &&
@@ -61,14 +61,16 @@ async function waitForJob(
           signal,
         })
       ).data;
+      failureCount = 0;
     } catch (error) {
-      failedPollCount += 1;
+      failureCount += 1;
       const isTransient = hasErrorCode(
         error,
         "network_error",
         "service_unavailable",
       );
-      if (!isTransient || failedPollCount > MAX_FAILED_POLL_COUNT) throw error;
+      if (!isTransient || failureCount > MAX_CONSECUTIVE_FAILURE_COUNT)
+        throw error;
     }
   }
   return job;

@@ -1,4 +1,5 @@
 import { AudioModule, setAudioModeAsync } from "expo-audio";
+import { File, Paths } from "expo-file-system";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Platform } from "react-native";
 
@@ -14,16 +15,18 @@ jest.mock("expo-audio", () => ({
   },
   setAudioModeAsync: jest.fn(),
 }));
-jest.mock("expo-file-system", () => ({ File: jest.fn() }));
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(),
   deactivateKeepAwake: jest.fn(),
 }));
 jest.mock("@/services/logger");
 
+const outputFile = new File(Paths.document, "Audio", "recording.aac");
+
 function mockAudioRecorder() {
+  outputFile.create({ intermediates: true, overwrite: true });
   const recorder = {
-    uri: "file:///cache/recording.m4a",
+    uri: outputFile.uri,
     prepareToRecordAsync: jest.fn(),
     record: jest.fn(),
     stop: jest.fn(async () => {}),
@@ -36,14 +39,15 @@ function mockAudioRecorder() {
 
 beforeEach(() => jest.clearAllMocks());
 
-test("the recorder receives the platform's output format", async () => {
+test("the recorder receives the platform's options for ADTS", async () => {
   mockAudioRecorder();
 
   await nativeRecorderAdapter.startRecording();
 
   expect(AudioModule.AudioRecorder).toHaveBeenCalledWith(
     expect.objectContaining({
-      outputFormat: Platform.OS === "ios" ? "aac " : "mpeg4",
+      extension: ".aac",
+      outputFormat: Platform.OS === "ios" ? "aac " : "aac_adts",
     }),
   );
 });
@@ -62,12 +66,29 @@ test("a recorder that the OS paused is interrupted", async () => {
 test("the original file is returned after a media services reset", async () => {
   const recorder = mockAudioRecorder();
   const recording = await nativeRecorderAdapter.startRecording();
-  recorder.uri = "file:///cache/empty.m4a";
+  recorder.uri = new File(Paths.document, "Audio", "empty.aac").uri;
   recorder.stop.mockRejectedValue(new Error("media services were reset"));
 
   const { uri } = await recording.stopRecording();
 
-  expect(uri).toBe("file:///cache/recording.m4a");
+  expect(uri).toBe(outputFile.uri);
+});
+
+test("the file of a recording that was never stopped is found by its path", async () => {
+  mockAudioRecorder();
+  const { filePath } = await nativeRecorderAdapter.startRecording();
+  outputFile.write("audio");
+
+  expect(nativeRecorderAdapter.findRecordedFile(filePath)?.uri).toBe(
+    outputFile.uri,
+  );
+});
+
+test("an empty file is not a recorded file", async () => {
+  mockAudioRecorder();
+  const { filePath } = await nativeRecorderAdapter.startRecording();
+
+  expect(nativeRecorderAdapter.findRecordedFile(filePath)).toBeNull();
 });
 
 test("the screen stays awake only during the recording", async () => {

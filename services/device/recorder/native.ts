@@ -7,17 +7,24 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from "expo-audio";
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Platform } from "react-native";
 
 import { logError } from "@/services/logger";
 
-import type { ActiveRecording, RecorderAdapter } from "./types";
+import type { ActiveRecording, RecordedFile, RecorderAdapter } from "./types";
 
 const KEEP_AWAKE_TAG = "recorder";
+const FILE_EXTENSION = "aac";
+// ADTS is readable up to its last frame after a crash, whereas M4A is unreadable until it is closed.
+// iOS selects the container by `extension`, and Android by `outputFormat`.
 const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
+  extension: `.${FILE_EXTENSION}`,
+  android: { outputFormat: "aac_adts", audioEncoder: "aac" },
+  // The OS can evict the cache directory before the next launch.
+  directory: "document",
   numberOfChannels: 1,
   bitRate: 64_000,
   isMeteringEnabled: true,
@@ -32,11 +39,22 @@ async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
   ]).catch((error) => logError("releaseRecorder", error));
 }
 
+function toRecordedFile(file: File): RecordedFile {
+  return {
+    uri: file.uri,
+    extension: FILE_EXTENSION,
+    endTime: new Date(file.lastModified ?? Date.now()),
+    deleteFile: () => file.delete(),
+  };
+}
+
 function createActiveRecording(
   recorder: AudioRecorder,
-  uri: string,
+  file: File,
 ): ActiveRecording {
   return {
+    // Relative to the document directory, which can move in an app update.
+    filePath: `${file.parentDirectory.name}/${file.name}`,
     getStatus() {
       const { durationMillis, metering, isRecording } = recorder.getStatus();
       return {
@@ -49,11 +67,7 @@ function createActiveRecording(
       // The file can hold audio even if the recorder fails to stop.
       await recorder.stop().catch((error) => logError("stopRecording", error));
       await releaseRecorder(recorder);
-      return {
-        uri,
-        extension: "m4a",
-        deleteFile: () => new File(uri).delete(),
-      };
+      return toRecordedFile(file);
     },
   };
 }
@@ -83,10 +97,14 @@ export const nativeRecorderAdapter: RecorderAdapter = {
       const { uri } = recorder;
       if (!uri) throw new Error("prepared recorder has no uri");
       recorder.record();
-      return createActiveRecording(recorder, uri);
+      return createActiveRecording(recorder, new File(uri));
     } catch (error) {
       await releaseRecorder(recorder);
       throw error;
     }
+  },
+  findRecordedFile(filePath) {
+    const file = new File(Paths.document, filePath);
+    return file.exists && file.size > 0 ? toRecordedFile(file) : null;
   },
 };

@@ -10,10 +10,13 @@ export type RecordingStatus = {
 export type RecordedFile = {
   uri: string;
   extension: string;
+  endTime: Date;
   deleteFile(): void;
 };
 
 export type ActiveRecording = {
+  /** Identifies the output file to `findRecordedFile`, also after a restart. */
+  filePath: string;
   getStatus(): RecordingStatus;
   /** Releases the microphone. Call it once, also after an interruption. */
   stopRecording(): Promise<RecordedFile>;
@@ -24,4 +27,6 @@ export type RecorderAdapter = {
   requestPermission(): Promise<boolean>;
   hasPermission(): Promise<boolean>;
   startRecording(): Promise<ActiveRecording>;
+  /** Returns null if the file is absent or empty. */
+  findRecordedFile(filePath: string): RecordedFile | null;
 };
