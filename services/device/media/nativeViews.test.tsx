@@ -41,7 +41,7 @@ function renderPdf(trailer: string) {
     open: () => handle,
   });
   const onError = jest.fn();
-  render(<NativePdfView uri="file:///order.pdf" onError={onError} />);
+  render(<NativePdfView uri="file:///Court%20order.pdf" onError={onError} />);
   return onError;
 }
 
@@ -53,6 +53,17 @@ test("the PDF view reports a document that cannot be rendered", () => {
   screen.root.props.onError();
 
   expect(onError).toHaveBeenCalled();
+});
+
+test("a PDF's URI is decoded only on Android", () => {
+  renderPdf("trailer<</Root 1 0 R>>");
+
+  expect(screen.root.props.source).toBe(
+    Platform.select({
+      ios: "file:///Court%20order.pdf",
+      android: "file:///Court order.pdf",
+    }),
+  );
 });
 
 test("an encrypted PDF reaches the native renderer only on iOS", () => {

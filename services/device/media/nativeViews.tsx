@@ -32,7 +32,9 @@ export function NativePdfView({ uri, onError }: FileViewProps): ReactNode {
   useEffect(() => {
     if (!isRenderable) onError();
   }, [isRenderable, onError]);
-  return isRenderable && <PdfRendererView source={uri} onError={onError} />;
+  // The Android view takes the URI as a path, without decoding it.
+  const source = Platform.OS === "android" ? decodeURIComponent(uri) : uri;
+  return isRenderable && <PdfRendererView source={source} onError={onError} />;
 }
 
 export function NativeMediaPlayer({
