@@ -15,6 +15,7 @@ import {
   formatOccurrence,
   getDisplayDate,
 } from "@/domain/incidents/occurrenceText";
+import { formatNames } from "@/domain/incidents/references";
 import { useColors } from "@/hooks/ui/useColors";
 
 import { SeverityPill } from "./SeverityPill";
@@ -69,12 +70,12 @@ export function VersionSummary({ version }: VersionProps): ReactNode {
     {
       icon: "account-outline",
       label: "People",
-      text: version.contactNames.join(", "),
+      text: formatNames(version.contactNames),
     },
     {
       icon: "human-child",
       label: "Children",
-      text: version.childNames.join(", "),
+      text: formatNames(version.childNames),
     },
     { icon: "map-marker-outline", label: "Location", text: version.location },
     {

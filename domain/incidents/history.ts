@@ -4,6 +4,7 @@ import { formatDate } from "@/domain/formatting";
 import type { Incident, IncidentRevision } from "@/types/records";
 
 import { formatOccurrence } from "./occurrenceText";
+import { formatNames } from "./references";
 import { formatSeverity } from "./summary";
 
 export type IncidentVersion = IncidentRevision["snapshot"];
@@ -41,12 +42,12 @@ const COMPARED_FIELDS: ComparedField[] = [
   { label: "Severity", getText: ({ severity }) => formatSeverity(severity) },
   {
     label: "People",
-    getText: ({ contactNames }) => contactNames.join(", "),
+    getText: ({ contactNames }) => formatNames(contactNames),
     getIds: ({ contactIds }) => contactIds,
   },
   {
     label: "Children",
-    getText: ({ childNames }) => childNames.join(", "),
+    getText: ({ childNames }) => formatNames(childNames),
     getIds: ({ childIds }) => childIds,
   },
   { label: "Location", getText: ({ location }) => location ?? "" },
@@ -58,7 +59,7 @@ const COMPARED_FIELDS: ComparedField[] = [
   },
   {
     label: "Cited documents",
-    getText: ({ documentTitles }) => documentTitles.join(", "),
+    getText: ({ documentTitles }) => formatNames(documentTitles),
     getIds: ({ documentIds }) => documentIds,
   },
 ];

@@ -33,3 +33,10 @@ export function getSelectableReferences(
 export function listNames(records: NamedRecord[], ids: string[]): string[] {
   return records.filter(({ id }) => ids.includes(id)).map(({ name }) => name);
 }
+
+/** Sorts, since a server snapshot lists names in the order of their IDs. */
+export function formatNames(names: string[]): string {
+  return [...names]
+    .sort((first, second) => first.localeCompare(second))
+    .join(", ");
+}
