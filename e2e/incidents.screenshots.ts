@@ -118,3 +118,22 @@ test("incident screens", async ({ openDevice, account }) => {
   await pressButton(page, "Recently deleted");
   await captureScreen(page, "incidents-14-deleted");
 });
+
+test("incident states", async ({ openDevice, account }) => {
+  const page = await openDevice(account);
+  await openTab(page, "Timeline");
+  await getVisibleText(page, "appears here by day").waitFor();
+  await captureScreen(page, "incidents-15-empty");
+
+  await page.evaluate(() => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.items.add(new File(["Running late"], "chat.txt"));
+    document.body.dispatchEvent(
+      new DragEvent("drop", { dataTransfer, bubbles: true }),
+    );
+  });
+  await pressButton(page, "Save");
+  await captureScreen(page, "incidents-16-shared-invalid");
+  await pressButton(page, "Add evidence");
+  await captureScreen(page, "incidents-17-sources");
+});
