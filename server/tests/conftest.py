@@ -104,6 +104,19 @@ def settings(database_url, tmp_path):
 
 
 @pytest.fixture
+def production_environment(settings):
+    """Every variable of a production process except REDIS_URL. Nothing listens at SMTP_URL."""
+    return {
+        "DATABASE_URL": settings.database_url,
+        "SECRET_KEY": DEV_SECRET_KEY,
+        "STORAGE_DIRECTORY": str(settings.storage_directory),
+        "PUBLIC_URL": settings.public_url,
+        "SMTP_URL": f"smtp://127.0.0.1:{find_free_port()}",
+        "MAIL_FROM": "codes@kinlog.example",
+    }
+
+
+@pytest.fixture
 def speech_recognizer():
     return MoonshineRecognizer(None)
 
