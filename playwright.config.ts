@@ -50,7 +50,7 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: `poetry run python -m dev --temporary --port ${API_PORT} > "${SERVER_LOG_PATH}" 2>&1`,
+      command: `poetry run python -m dev --temporary --access-log --port ${API_PORT} > "${SERVER_LOG_PATH}" 2>&1`,
       cwd: "server",
       url: `${API_URL}/health`,
       timeout: 120_000,

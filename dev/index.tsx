@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./browser/preview.css";
 
 import { App } from "@/app/App";
 import { registerRootComponent } from "expo";

@@ -1,6 +1,7 @@
 """Starts the dev server: `python -m dev`."""
 
 import argparse
+import logging
 import signal
 import sys
 from contextlib import ExitStack
@@ -29,6 +30,7 @@ def parse_arguments() -> argparse.Namespace:
         action="store_true",
         help="use an empty database and storage directory, delete both on exit, and print no emails",
     )
+    parser.add_argument("--access-log", action="store_true", help="log every request, as production does")
     return parser.parse_args()
 
 
@@ -59,6 +61,7 @@ def run_server(arguments: argparse.Namespace, settings: Settings) -> None:
         print(f"Test logins: {', '.join(TEST_LOGINS)}. Sign-in codes are printed here.", flush=True)
     job_queue.start_threads(runtime)
     configure_logging()
+    logging.getLogger("kinlog.middleware").disabled = not arguments.access_log
     uvicorn.run(create_dev_app(runtime, mailer), host=arguments.host, port=arguments.port, log_config=None)
 
 
