@@ -9,7 +9,12 @@ import {
 } from "react-native-paper";
 import { Toaster } from "sonner-native";
 
-import { FIXED_COLORS, FONTS, TYPOGRAPHY } from "@/constants/theme";
+import {
+  FIXED_COLORS,
+  FONTS,
+  TOUCH_TARGET_DP,
+  TYPOGRAPHY,
+} from "@/constants/theme";
 import { useColors } from "@/hooks/ui/useColors";
 
 const PAPER_FONTS = configureFonts({ config: { fontFamily: FONTS.regular } });
@@ -39,6 +44,8 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
         toastOptions={{
           style: { backgroundColor: colors.surface },
           titleStyle: { ...TYPOGRAPHY.label, color: colors.text },
+          actionButtonStyle: styles.toastAction,
+          actionButtonTextStyle: { ...TYPOGRAPHY.label, color: colors.primary },
         }}
       />
     </View>
@@ -47,4 +54,5 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
+  toastAction: { minHeight: TOUCH_TARGET_DP, justifyContent: "center" },
 });

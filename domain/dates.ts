@@ -1,5 +1,5 @@
 import { tz, tzOffset } from "@date-fns/tz";
-import { format } from "date-fns";
+import { addDays, format, parseISO } from "date-fns";
 
 /** Inclusive calendar dates, as "yyyy-MM-dd". */
 export type DateRange = { from: string; to: string };
@@ -39,4 +39,9 @@ export function toCalendarDate(
   return format(instant, "yyyy-MM-dd", {
     in: timeZone ? tz(getSupportedTimeZone(timeZone)) : undefined,
   });
+}
+
+/** Adds `dayCount` days to a "yyyy-MM-dd" date. */
+export function shiftCalendarDate(date: string, dayCount: number): string {
+  return toCalendarDate(addDays(parseISO(date), dayCount));
 }

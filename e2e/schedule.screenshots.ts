@@ -33,6 +33,11 @@ test("schedule screens", async ({ openDevice, account }) => {
   await captureScreen(page, "schedule-outcome");
   await pressButton(page, "Save");
   await pressButton(page, "Not now");
+  await page
+    .getByRole("button", { name: /^As planned/ })
+    .first()
+    .click();
+  await captureScreen(page, "schedule-undo");
   await pressButton(page, /Insights/);
   await page.getByText("With co-parent").scrollIntoViewIfNeeded();
   await captureScreen(page, "schedule-insights");

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { addMinutes, setHours, startOfYesterday } from "date-fns";
 
 import { listAllEvents } from "@/services/database/queries/calendar";
@@ -81,6 +81,15 @@ test("one tap on Home records a handover as planned", async () => {
   await waitFor(() =>
     expect(listAllEvents(database)[0].outcome).toBe("as_planned"),
   );
+});
+
+test("undo makes the handover unanswered again", async () => {
+  const { database } = await renderWithPastHandover();
+  await pressButton(/^As planned/);
+
+  fireEvent.press(await screen.findByText("Undo"));
+
+  await waitFor(() => expect(listAllEvents(database)[0].outcome).toBeNull());
 });
 
 test("a late outcome needs an arrival after the planned time", async () => {

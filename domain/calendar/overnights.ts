@@ -10,11 +10,23 @@ type Handover = Pick<
   "startsAt" | "timeZone" | "repeatUntil" | "receivingParent" | "childIds"
 >;
 
-/** The planned nights of one set of children. Siblings can have separate schedules. */
+/** The planned nights that `childIds` have in common. Siblings can have separate schedules. */
 export type OvernightPlan = {
   childIds: string[];
   parentsByDate: Record<string, Parent>;
 };
+
+/** An empty list stands for every child. */
+export function hasSharedChild(
+  firstChildIds: string[],
+  secondChildIds: string[],
+): boolean {
+  return (
+    firstChildIds.length === 0 ||
+    secondChildIds.length === 0 ||
+    firstChildIds.some((childId) => secondChildIds.includes(childId))
+  );
+}
 
 function assignNights(
   handovers: Handover[],
@@ -46,23 +58,54 @@ function assignNights(
   return parentsByDate;
 }
 
+function listScheduledChildIds(
+  handovers: Handover[],
+  { from, to }: DateRange,
+): string[] {
+  const currentHandovers = handovers.filter(
+    ({ startsAt, timeZone, repeatUntil }) => {
+      const date = toCalendarDate(startsAt, timeZone);
+      return date <= to && (repeatUntil ?? date) >= from;
+    },
+  );
+  return [...new Set(currentHandovers.flatMap(({ childIds }) => childIds))];
+}
+
+function mergeEqualPlans(plans: OvernightPlan[]): OvernightPlan[] {
+  const groups = groupBy(plans, ({ parentsByDate }) =>
+    JSON.stringify(parentsByDate),
+  );
+  return [...groups.values()].map((group) => ({
+    childIds: group.flatMap(({ childIds }) => childIds),
+    parentsByDate: group[0].parentsByDate,
+  }));
+}
+
 /**
- * A night belongs to the parent who received the children at the latest handover on or before
- * its date, until the schedule ends. `handovers` are in ascending order.
+ * A child's night belongs to the parent who received that child at the latest handover on or before
+ * its date, until the schedule ends. A handover that names no child applies to every child.
+ * `handovers` are in ascending order.
  */
 export function listOvernightPlans(
   handovers: Handover[],
   dateRange: DateRange,
 ): OvernightPlan[] {
-  const handoversByChildren = groupBy(handovers, ({ childIds }) =>
-    [...childIds].sort().join(),
+  const childPlans = listScheduledChildIds(handovers, dateRange).map(
+    (childId) => ({
+      childIds: [childId],
+      parentsByDate: assignNights(
+        handovers.filter(({ childIds }) => hasSharedChild(childIds, [childId])),
+        dateRange,
+      ),
+    }),
   );
-  return [...handoversByChildren.values()]
-    .map((childHandovers) => ({
-      childIds: childHandovers[0].childIds,
-      parentsByDate: assignNights(childHandovers, dateRange),
-    }))
-    .filter(({ parentsByDate }) => Object.keys(parentsByDate).length > 0);
+  const plans =
+    childPlans.length > 0
+      ? mergeEqualPlans(childPlans)
+      : [{ childIds: [], parentsByDate: assignNights(handovers, dateRange) }];
+  return plans.filter(
+    ({ parentsByDate }) => Object.keys(parentsByDate).length > 0,
+  );
 }
 
 export function countNights(

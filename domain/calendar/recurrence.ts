@@ -5,6 +5,7 @@ import {
   addWeeks,
   addYears,
   differenceInCalendarDays,
+  parseISO,
 } from "date-fns";
 
 import { toCalendarDate } from "@/domain/dates";
@@ -53,6 +54,19 @@ export function shiftEventTimes(
     startsAt: shiftedStart,
     endsAt: shiftedEnd < shiftedStart ? shiftedStart : shiftedEnd,
   };
+}
+
+/** `date` is "yyyy-MM-dd" in `timeZone`. */
+export function moveEventToDate(
+  times: EventTimes,
+  date: string,
+  timeZone: string,
+): EventTimes {
+  const dayCount = differenceInCalendarDays(
+    parseISO(date),
+    parseISO(toCalendarDate(times.startsAt, timeZone)),
+  );
+  return shiftEventTimes(times, dayCount, timeZone);
 }
 
 export function countDaysBetween(

@@ -1,6 +1,9 @@
+import { toast } from "sonner-native";
+
 import { useAdapters } from "@/context/AdaptersContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import { buildEventIncidentPrefill } from "@/domain/calendar/incidentPrefill";
+import { formatDate } from "@/domain/formatting";
 import { useLocalMutation } from "@/hooks/data/useLocalMutation";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { recordOutcome } from "@/services/calendar/eventWrites";
@@ -19,20 +22,42 @@ export function useEventActions(): EventActions {
   const navigation = useAppNavigation();
   const { system } = useAdapters();
   const { database } = useWorkspace();
-  const asPlannedMutation = useLocalMutation((context, eventId: string) =>
-    recordOutcome(context, eventId, {
-      outcome: "as_planned",
-      actualAt: null,
-      responsibleParent: null,
-    }),
+  const outcomeMutation = useLocalMutation(
+    (context, { id, outcome }: Pick<CalendarEvent, "id" | "outcome">) =>
+      recordOutcome(context, id, {
+        outcome,
+        actualAt: null,
+        responsibleParent: null,
+      }),
   );
+
+  // On Home the next prompt moves under the finger, so a double tap answers it too.
+  function offerUndo({ id, startsAt }: CalendarEvent): void {
+    system.playHaptic("success");
+    const toastId = toast.success(
+      `${formatDate(startsAt, "dayAndMonth")} went as planned.`,
+      {
+        action: {
+          label: "Undo",
+          onClick() {
+            outcomeMutation.mutate({ id, outcome: null });
+            toast.dismiss(toastId);
+          },
+        },
+      },
+    );
+  }
+
   return {
     handleEventPress: (eventId) =>
       navigation.navigate("EventDetail", { eventId }),
-    handleAsPlanned: ({ id }) =>
-      asPlannedMutation.mutate(id, {
-        onSuccess: () => system.playHaptic("success"),
-      }),
+    handleAsPlanned: (event) =>
+      outcomeMutation.mutate(
+        { id: event.id, outcome: "as_planned" },
+        {
+          onSuccess: () => offerUndo(event),
+        },
+      ),
     handleOutcomeEdit: (event) =>
       navigation.navigate("OutcomeEditor", { event }),
     handleIncidentCreate(event) {

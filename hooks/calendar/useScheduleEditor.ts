@@ -28,8 +28,8 @@ import { useLocalQuery } from "@/hooks/data/useLocalQuery";
 import { type RecordForm, useRecordForm } from "@/hooks/forms/useRecordForm";
 import {
   createSchedule,
-  listReplacedHandovers,
-} from "@/services/calendar/eventWrites";
+  findAffectedStays,
+} from "@/services/calendar/scheduleWrites";
 import { listChildren } from "@/services/database/queries/family";
 import type { Parent } from "@/types/api";
 import type { Child } from "@/types/records";
@@ -92,19 +92,21 @@ export function useScheduleEditor(childIds: string[]): ScheduleEditorState {
   const values = { ...defaultValues, ...useWatch({ control: form.control }) };
 
   async function confirmReplacement(schedule: Schedule): Promise<boolean> {
-    const replacedHandovers = listReplacedHandovers(database, schedule);
-    if (replacedHandovers.length === 0) return true;
-    const lastPastHandover = replacedHandovers.findLast((handover) =>
-      hasStarted(handover, new Date()),
-    );
-    if (lastPastHandover) {
-      const message = `Past handovers can't be replaced. Start after ${formatDate(lastPastHandover.startsAt, "date")}.`;
+    const { replacedStays } = findAffectedStays(database, schedule);
+    if (replacedStays.length === 0) return true;
+    const lastPastDate = replacedStays
+      .filter(({ handover }) => hasStarted(handover, new Date()))
+      .map(({ firstNight }) => firstNight)
+      .sort()
+      .at(-1);
+    if (lastPastDate) {
+      const message = `Past handovers can't be replaced. Start after ${formatDate(lastPastDate, "date")}.`;
       form.setError("firstHandoverAt", { message });
       return false;
     }
     return requestConfirmation({
       title: "Replace the current schedule?",
-      message: `This replaces ${formatCount(replacedHandovers.length, "handover")} already planned for these dates.`,
+      message: `This replaces ${formatCount(replacedStays.length, "handover")} already planned for these dates.`,
       confirmLabel: "Replace",
     });
   }

@@ -10,11 +10,11 @@ import type { WriteContext } from "@/services/sync/localWrites";
 
 import {
   createEvents,
-  createSchedule,
   deleteEvents,
   type SeriesScope,
   updateEvents,
 } from "./eventWrites";
+import { createSchedule } from "./scheduleWrites";
 
 const SCHEDULE: Schedule = {
   templateName: "Alternate weeks",
@@ -154,6 +154,51 @@ describe("a schedule", () => {
     expect(formatNights("2027-03-15")).toEqual(["ooccoooccooccc"]);
   });
 
+  test("the earlier schedule resumes after a temporary one", () => {
+    createSchedule(context, {
+      ...SCHEDULE,
+      firstParent: "coparent",
+      firstHandoverAt: "2027-03-12T17:00:00.000Z",
+      repeatUntil: "2027-03-17",
+    });
+
+    expect(formatNights("2027-03-15")).toEqual(["cccooooccccccc"]);
+  });
+
+  test("resuming with the same parent adds no handover", () => {
+    createSchedule(context, {
+      ...SCHEDULE,
+      firstHandoverAt: "2027-03-12T17:00:00.000Z",
+      repeatUntil: "2027-03-17",
+    });
+
+    expect(
+      listEvents().find(({ startsAt }) => startsAt.startsWith("2027-03-18")),
+    ).toMatchObject({ type: "other" });
+  });
+
+  test("a new schedule that adds a sibling leaves one plan", () => {
+    createSchedule(context, {
+      ...SCHEDULE,
+      firstHandoverAt: "2027-03-20T16:00:00.000Z",
+      firstParent: "coparent",
+      childIds: ["first-child", "second-child"],
+    });
+
+    expect(formatNights("2027-03-20")).toEqual(["cccccccoo"]);
+  });
+
+  test("deleting a new schedule does not extend the last stay of the one that it replaced", () => {
+    createSchedule(context, {
+      ...SCHEDULE,
+      firstHandoverAt: "2027-03-15T16:00:00.000Z",
+    });
+
+    deleteEvents(context, listEvents()[2], "following");
+
+    expect(formatNights()).toEqual(["oooooooccccccc"]);
+  });
+
   test("a sibling's schedule has its own nights", () => {
     createSchedule(context, {
       ...SCHEDULE,
@@ -163,4 +208,34 @@ describe("a schedule", () => {
 
     expect(formatNights("2027-03-22").sort()).toEqual(["ccccccc", "ooooooo"]);
   });
+});
+
+test("a new schedule for one child keeps the sibling's nights", () => {
+  createSchedule(context, {
+    ...SCHEDULE,
+    childIds: ["first-child", "second-child"],
+  });
+
+  createSchedule(context, {
+    ...SCHEDULE,
+    templateName: "2-2-3",
+    firstHandoverAt: "2027-03-15T16:00:00.000Z",
+  });
+
+  expect(formatNights("2027-03-15").sort()).toEqual([
+    "ooccoooccooccc",
+    "oooooooccccccc",
+  ]);
+});
+
+test("a schedule that names a child replaces one that names none", () => {
+  createSchedule(context, { ...SCHEDULE, childIds: [] });
+
+  createSchedule(context, {
+    ...SCHEDULE,
+    firstParent: "coparent",
+    firstHandoverAt: "2027-03-20T16:00:00.000Z",
+  });
+
+  expect(formatNights("2027-03-15")).toEqual(["ooooocccccccoo"]);
 });

@@ -1,5 +1,3 @@
-import { parseISO, startOfDay, subDays } from "date-fns";
-
 import type { EventInput, OutcomeFields } from "@/domain/calendar/formSchemas";
 import { hasStarted } from "@/domain/calendar/outcomes";
 import {
@@ -7,16 +5,10 @@ import {
   listOccurrences,
   shiftEventTimes,
 } from "@/domain/calendar/recurrence";
-import {
-  listScheduleHandovers,
-  type Schedule,
-} from "@/domain/calendar/scheduleTemplates";
 import { getChangedFields } from "@/domain/changedFields";
-import { toCalendarDate } from "@/domain/dates";
-import type { Database } from "@/services/database/database";
+import { shiftCalendarDate, toCalendarDate } from "@/domain/dates";
 import {
   clearOutcomeReceipt,
-  listScheduleHandoversFrom,
   listSeriesEvents,
 } from "@/services/database/queries/calendar";
 import {
@@ -116,16 +108,23 @@ export function recordOutcome(
 function updatePreviousHandover(
   context: WriteContext,
   deletedHandover: CalendarEvent,
-  repeatUntil: string | null,
+  scope: SeriesScope,
 ): void {
+  const { startsAt, timeZone, repeatUntil } = deletedHandover;
   const previousHandover = listSiblingEvents(context, deletedHandover).findLast(
-    ({ startsAt }) => startsAt < deletedHandover.startsAt,
+    (sibling) => sibling.startsAt < startsAt,
   );
-  if (previousHandover && previousHandover.repeatUntil !== repeatUntil) {
-    updateRecord(context, "calendar_event", previousHandover.id, {
-      repeatUntil,
-    });
-  }
+  if (!previousHandover || !repeatUntil) return;
+  const firstNight = toCalendarDate(previousHandover.startsAt, timeZone);
+  const lastNight =
+    scope === "following"
+      ? shiftCalendarDate(toCalendarDate(startsAt, timeZone), -1)
+      : repeatUntil;
+  if (previousHandover.repeatUntil === lastNight) return;
+  updateRecord(context, "calendar_event", previousHandover.id, {
+    // Two handovers can share a date, and the server rejects an end before the start.
+    repeatUntil: lastNight < firstNight ? firstNight : lastNight,
+  });
 }
 
 export function deleteEvents(
@@ -135,51 +134,5 @@ export function deleteEvents(
 ): void {
   for (const { id } of listEventsInScope(context, event, scope))
     deleteRecord(context, "calendar_event", id);
-  if (event.receivingParent) {
-    const previousDate = toCalendarDate(
-      subDays(parseISO(toCalendarDate(event.startsAt, event.timeZone)), 1),
-    );
-    updatePreviousHandover(
-      context,
-      event,
-      scope === "following" ? previousDate : event.repeatUntil,
-    );
-  }
-}
-
-/** Lists the handovers of other schedules for the same children, within the dates of `schedule`. */
-export function listReplacedHandovers(
-  database: Database,
-  schedule: Schedule,
-): CalendarEvent[] {
-  const handovers = listScheduleHandoversFrom(
-    database,
-    startOfDay(schedule.firstHandoverAt),
-  ).filter(
-    ({ childIds }) =>
-      childIds.length === 0 ||
-      schedule.childIds.length === 0 ||
-      childIds.some((childId) => schedule.childIds.includes(childId)),
-  );
-  return handovers.filter(
-    ({ startsAt }) =>
-      toCalendarDate(startsAt, schedule.timeZone) <= schedule.repeatUntil,
-  );
-}
-
-export function createSchedule(
-  context: WriteContext,
-  schedule: Schedule,
-): void {
-  for (const { id } of listReplacedHandovers(context.transaction, schedule))
-    deleteRecord(context, "calendar_event", id);
-  const seriesId = context.createId();
-  for (const handover of listScheduleHandovers(schedule)) {
-    createRecord(context, "calendar_event", {
-      ...handover,
-      title: "Handover",
-      type: "handover",
-      seriesId,
-    });
-  }
+  if (event.receivingParent) updatePreviousHandover(context, event, scope);
 }

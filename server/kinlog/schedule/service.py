@@ -4,7 +4,7 @@ import math
 import statistics
 from collections import Counter
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -72,7 +72,14 @@ def summarize_schedule(
     event_query = (
         select(CalendarEvent).filter_by(workspace_id=workspace_id, deleted_at=None).order_by(CalendarEvent.starts_at)
     )
+    handovers = session.scalars(event_query.where(CalendarEvent.receiving_parent.is_not(None))).all()
+    overnights = count_overnights(handovers, from_date, to_date)
     if child_ids:
+        overnights = [
+            replace(totals, child_ids=selected_ids)
+            for totals in overnights
+            if (selected_ids := totals.child_ids.intersection(child_ids))
+        ]
         event_query = event_query.where(CalendarEvent.child_ids.overlap(list(child_ids)))
     events = session.scalars(
         event_query.where(
@@ -82,7 +89,6 @@ def summarize_schedule(
             CalendarEvent.starts_at <= current_time,
         )
     ).all()
-    handovers = session.scalars(event_query.where(CalendarEvent.receiving_parent.is_not(None))).all()
     return ScheduleSummary(
         events=events,
         totals=count_outcomes(events),
@@ -90,5 +96,5 @@ def summarize_schedule(
             parent: count_outcomes([event for event in events if event.responsible_parent == parent])
             for parent in Parent
         },
-        overnights=count_overnights(handovers, from_date, to_date),
+        overnights=overnights,
     )

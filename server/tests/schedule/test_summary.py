@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from kinlog.models.accounts import Workspace
 from kinlog.models.calendar import Parent
+from kinlog.schedule.overnights import OvernightTotals
 from kinlog.schedule.service import OutcomeTotals, summarize_schedule
 from tests.sync.builders import create_record, delete_record
 
@@ -87,3 +88,25 @@ def test_child_filter_excludes_other_events(owner_client, summarize_march):
     create_handover(owner_client, 7)
 
     assert summarize_march([UUID(child["id"])]).totals.planned_count == 1
+
+
+@pytest.fixture
+def sibling_ids(owner_client):
+    """Both are with the owner from 5 March to 14 March, but the first goes to the co-parent on 12 March."""
+    child_ids = [create_record(owner_client, "child", name=name)["id"] for name in ("Olivia", "Noah")]
+    create_handover(owner_client, 5, receivingParent="owner", repeatUntil="2026-03-14", childIds=child_ids)
+    create_handover(owner_client, 12, receivingParent="coparent", repeatUntil="2026-03-14", childIds=child_ids[:1])
+    return [UUID(child_id) for child_id in child_ids]
+
+
+def test_each_night_of_a_child_in_two_schedules_counts_once(sibling_ids, summarize_march):
+    assert set(summarize_march().overnights) == {
+        OvernightTotals(frozenset(sibling_ids[:1]), owner_night_count=7, coparent_night_count=3),
+        OvernightTotals(frozenset(sibling_ids[1:]), owner_night_count=10, coparent_night_count=0),
+    }
+
+
+def test_child_filter_excludes_the_overnights_of_a_sibling(sibling_ids, summarize_march):
+    [overnights] = summarize_march(sibling_ids[1:]).overnights
+
+    assert overnights.child_ids == {sibling_ids[1]}
