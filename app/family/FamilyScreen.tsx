@@ -72,7 +72,7 @@ export function FamilyScreen(): ReactNode {
             ))}
             <IconLabel
               icon="lock-outline"
-              label="Only you can see these records."
+              label="The other parent can't see these records."
             />
           </ScrollContent>
         )}

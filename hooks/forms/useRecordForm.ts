@@ -7,6 +7,7 @@ import {
   type UseFormReturn,
   useFormState,
 } from "react-hook-form";
+import { toast } from "sonner-native";
 import type { z } from "zod";
 
 import { useAdapters } from "@/context/AdaptersContext";
@@ -76,11 +77,14 @@ export function useRecordForm<Values extends FieldValues, Fields>({
     form,
     isSaving: mutation.isPending || mutation.isSuccess,
     handleSave: () =>
-      form.handleSubmit((fields) =>
-        writeAndClose(
-          (context) => saveRecord(context, fields),
-          () => onSaved?.(fields),
-        ),
+      form.handleSubmit(
+        (fields) =>
+          writeAndClose(
+            (context) => saveRecord(context, fields),
+            () => onSaved?.(fields),
+          ),
+        // The invalid field can be scrolled out of view.
+        () => toast.error("Not saved yet. Check the marked field."),
       )(),
     handleClose: navigation.goBack,
     writeAndClose,

@@ -1,5 +1,7 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
-import { type ReactNode, useState } from "react";
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 
 import { BottomSheet } from "@/components/BottomSheet";
@@ -32,20 +34,25 @@ function IosDateTimePicker({
   );
 }
 
-function AndroidDateTimePicker({
+/** The library's component resets the open dialog to `value` whenever a handler's identity changes. */
+export function AndroidDateTimePicker({
   mode,
   value,
   onConfirm,
   onDismiss,
 }: DateTimePickerProps): ReactNode {
-  return (
-    <DateTimePicker
-      mode={mode}
-      value={value}
-      onValueChange={(_event, date) => onConfirm(date)}
-      onDismiss={onDismiss}
-    />
-  );
+  const handleConfirm = useEffectEvent(onConfirm);
+  const handleDismiss = useEffectEvent(onDismiss);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      onValueChange: (_event, date) => handleConfirm(date),
+      onDismiss: () => handleDismiss(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, value]);
+  return null;
 }
 
 export const NativeDateTimePicker =
