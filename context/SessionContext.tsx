@@ -18,6 +18,7 @@ import {
   loadSession,
   saveSession,
   type Session,
+  suspendedSessions,
 } from "@/services/session/storedSession";
 
 import { useAdapters } from "./AdaptersContext";
@@ -28,6 +29,8 @@ const SESSION_QUERY_KEY = ["session"];
 
 type SessionState = {
   session: Session | null;
+  /** Whether this device holds the records of a session that the server revoked. */
+  hasSuspendedSession: boolean;
   /** Stores a new session, or the current one with a changed user. */
   storeSession: (session: Session) => Promise<void>;
   /** Returns to sign-in and keeps the user's local records. */
@@ -48,13 +51,17 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
     staleTime: Infinity,
   });
   const token = sessionQuery.data?.token;
+  const { data: suspensions = [], refetch: reloadSuspensions } = useQuery({
+    queryKey: ["suspendedSessions"],
+    queryFn: () => suspendedSessions.loadItems(adapters.keychain),
+  });
 
   useEffect(() => {
     if (!isOnline) return;
-    reconcileEndedSessions(adapters).catch((error) =>
-      logError("reconcileEndedSessions", error),
-    );
-  }, [adapters, isOnline, token]);
+    reconcileEndedSessions(adapters)
+      .then(() => reloadSuspensions())
+      .catch((error) => logError("reconcileEndedSessions", error));
+  }, [adapters, isOnline, token, reloadSuspensions]);
 
   /** Returns null if this render's session has ended, so that a late 401 cannot end the next one. */
   function findActiveSession(): Session | null {
@@ -65,6 +72,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   async function storeSession(session: Session): Promise<void> {
     await saveSession(adapters, session);
     queryClient.setQueryData(SESSION_QUERY_KEY, session);
+    await reloadSuspensions();
   }
 
   async function suspendSession(): Promise<void> {
@@ -72,6 +80,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
     if (!session) return;
     queryClient.setQueryData(SESSION_QUERY_KEY, null);
     await storeSuspension(adapters, session);
+    await reloadSuspensions();
   }
 
   async function signOut(): Promise<void> {
@@ -86,7 +95,13 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
     <QueryContent query={sessionQuery}>
       {(session) => (
         <SessionContext
-          value={{ session, storeSession, suspendSession, signOut }}
+          value={{
+            session,
+            hasSuspendedSession: suspensions.length > 0,
+            storeSession,
+            suspendSession,
+            signOut,
+          }}
         >
           {children}
         </SessionContext>

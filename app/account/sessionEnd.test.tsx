@@ -117,6 +117,12 @@ test("a revoked session shows only sign-in and keeps its data", async () => {
   expect(await countLocalData()).toEqual({ mutationCount: 1, fileCount: 1 });
 });
 
+test("the sign-in screen explains a revocation", async () => {
+  await renderRevokedApp();
+
+  expect(await screen.findByText("This phone was signed out")).toBeVisible();
+});
+
 test("a revoked session's records upload when the same user returns", async () => {
   const pushMutations = await renderRevokedApp();
 

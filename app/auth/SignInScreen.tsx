@@ -1,15 +1,22 @@
 import type { ReactNode } from "react";
 
 import { WelcomeLayout } from "@/components/auth/WelcomeLayout";
+import { Banner } from "@/components/Banner";
 import { useSignIn } from "@/hooks/auth/useSignIn";
 
 import { CodeEntrySection } from "./CodeEntrySection";
 import { EmailEntrySection } from "./EmailEntrySection";
 
 export function SignInScreen(): ReactNode {
-  const verification = useSignIn();
+  const { verification, hasSuspendedSession } = useSignIn();
   return (
     <WelcomeLayout>
+      {hasSuspendedSession && verification.codeRecipient === null && (
+        <Banner
+          title="This phone was signed out"
+          message="Signing in again brings everything back. If you didn't expect this, sign in now and check your devices in Settings."
+        />
+      )}
       {verification.codeRecipient === null ? (
         <EmailEntrySection
           verification={verification}

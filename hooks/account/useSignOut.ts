@@ -3,8 +3,7 @@ import { useConfirmation } from "@/context/ConfirmationContext";
 import { useSessionState } from "@/context/SessionContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import { formatCount } from "@/domain/formatting";
-import { listDrafts } from "@/services/database/queries/drafts";
-import { listUnsyncedRecords } from "@/services/sync/unsyncedRecords";
+import { countLocalOnlyItems } from "@/services/account/localOnlyItems";
 import { showErrorToast } from "@/services/toasts";
 
 function buildConfirmation(unsyncedCount: number): Confirmation {
@@ -32,8 +31,7 @@ export function useSignOut(): () => void {
   const requestConfirmation = useConfirmation();
 
   async function confirmSignOut(): Promise<void> {
-    const unsyncedCount =
-      listUnsyncedRecords(database).length + listDrafts(database).length;
+    const unsyncedCount = countLocalOnlyItems(database);
     if (await requestConfirmation(buildConfirmation(unsyncedCount)))
       await signOut();
   }

@@ -11,12 +11,17 @@ import {
   useEmailVerification,
 } from "./useEmailVerification";
 
-export function useSignIn(): EmailVerification {
+type SignInState = {
+  verification: EmailVerification;
+  hasSuspendedSession: boolean;
+};
+
+export function useSignIn(): SignInState {
   const adapters = useAdapters();
-  const { storeSession } = useSessionState();
+  const { storeSession, hasSuspendedSession } = useSessionState();
   const client = createApiClient(adapters.server);
   const [requesterId] = useState(adapters.system.createId);
-  return useEmailVerification({
+  const verification = useEmailVerification({
     sendCode: (email) => requestCode({ client, body: { email, requesterId } }),
     async submitCode({ email, code }) {
       const { deviceName } = adapters.system;
@@ -25,4 +30,5 @@ export function useSignIn(): EmailVerification {
       await storeSession((await verifyCode({ client, body })).data);
     },
   });
+  return { verification, hasSuspendedSession };
 }
