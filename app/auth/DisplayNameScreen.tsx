@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { WelcomeLayout } from "@/components/auth/WelcomeLayout";
+import { SignInLayout } from "@/components/auth/SignInLayout";
 import { Button } from "@/components/Button";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
@@ -10,7 +10,7 @@ import { useDisplayNameForm } from "@/hooks/auth/useDisplayNameForm";
 export function DisplayNameScreen(): ReactNode {
   const { control, isSaving, handleSave } = useDisplayNameForm();
   return (
-    <WelcomeLayout>
+    <SignInLayout>
       <Section title="What's your name?">
         <FormTextField
           control={control}
@@ -26,6 +26,6 @@ export function DisplayNameScreen(): ReactNode {
           It appears on your reports and beside messages that you send.
         </Text>
       </Section>
-    </WelcomeLayout>
+    </SignInLayout>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { WelcomeLayout } from "@/components/auth/WelcomeLayout";
+import { SignInLayout } from "@/components/auth/SignInLayout";
 import { Banner } from "@/components/Banner";
 import { useSignIn } from "@/hooks/auth/useSignIn";
 
@@ -10,7 +10,7 @@ import { EmailEntrySection } from "./EmailEntrySection";
 export function SignInScreen(): ReactNode {
   const { verification, hasSuspendedSession } = useSignIn();
   return (
-    <WelcomeLayout>
+    <SignInLayout>
       {hasSuspendedSession && verification.codeRecipient === null && (
         <Banner
           title="This phone was signed out"
@@ -30,6 +30,6 @@ export function SignInScreen(): ReactNode {
           emailChangeLabel="Change email"
         />
       )}
-    </WelcomeLayout>
+    </SignInLayout>
   );
 }

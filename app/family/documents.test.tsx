@@ -23,7 +23,7 @@ async function openNewDocument() {
 async function pickFile() {
   await pressButton("Add a file or photo");
   await pressButton("Choose a file");
-  await screen.findByText(/Parenting_plan\.pdf/);
+  await screen.findByRole("button", { name: "Open Parenting_plan.pdf" });
 }
 
 test("the file's name suggests the title", async () => {

@@ -8,7 +8,7 @@ import {
   parseISO,
 } from "date-fns";
 
-import { toCalendarDate } from "@/domain/dates";
+import { getSupportedTimeZone, toCalendarDate } from "@/domain/dates";
 import type { Recurrence } from "@/types/api";
 
 export const MAX_SPAN_YEARS = 2;
@@ -31,6 +31,10 @@ export function validateEndDate(
   return undefined;
 }
 
+function toZonedDate(instant: string, timeZone: string): TZDate {
+  return new TZDate(instant, getSupportedTimeZone(timeZone));
+}
+
 /** Moves `instant` by whole days, keeping its wall-clock time in `timeZone` across DST changes. */
 function shiftInstant(
   instant: string,
@@ -38,7 +42,7 @@ function shiftInstant(
   timeZone: string,
 ): string {
   return new Date(
-    addDays(new TZDate(instant, timeZone), dayCount).getTime(),
+    addDays(toZonedDate(instant, timeZone), dayCount).getTime(),
   ).toISOString();
 }
 
@@ -75,8 +79,8 @@ export function countDaysBetween(
   timeZone: string,
 ): number {
   return differenceInCalendarDays(
-    new TZDate(laterInstant, timeZone),
-    new TZDate(earlierInstant, timeZone),
+    toZonedDate(laterInstant, timeZone),
+    toZonedDate(earlierInstant, timeZone),
   );
 }
 
@@ -87,7 +91,7 @@ export function listOccurrences(
   repeatUntil: string,
   timeZone: string,
 ): EventTimes[] {
-  const firstStart = new TZDate(firstTimes.startsAt, timeZone);
+  const firstStart = toZonedDate(firstTimes.startsAt, timeZone);
   const occurrences: EventTimes[] = [];
   for (let index = 0; ; index++) {
     const start =

@@ -10,7 +10,7 @@ import { ScrollContent } from "@/components/ScrollContent";
 import { Text } from "@/components/Text";
 import { SPACING } from "@/constants/theme";
 
-export function WelcomeLayout({ children }: PropsWithChildren): ReactNode {
+export function SignInLayout({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
