@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { addMinutes, setHours, startOfYesterday } from "date-fns";
+import { toast } from "sonner-native";
 
 import { listAllEvents } from "@/services/database/queries/calendar";
 import { createRecord } from "@/services/sync/localWrites";
@@ -38,6 +39,11 @@ async function openEventEditor() {
   await enterText("Title", "Dentist");
   return app;
 }
+
+// Toasts are stored globally and would outlive their test.
+beforeEach(() => {
+  toast.dismiss();
+});
 
 test("a new event opens from the agenda", async () => {
   await openEventEditor();

@@ -7,10 +7,7 @@ import {
 } from "@/domain/calendar/recurrence";
 import { getChangedFields } from "@/domain/changedFields";
 import { shiftCalendarDate, toCalendarDate } from "@/domain/dates";
-import {
-  clearOutcomeReceipt,
-  listSeriesEvents,
-} from "@/services/database/queries/calendar";
+import { listSeriesEvents } from "@/services/database/queries/calendar";
 import {
   createRecord,
   deleteRecord,
@@ -101,7 +98,6 @@ export function recordOutcome(
   fields: OutcomeFields,
 ): void {
   updateRecord(context, "calendar_event", eventId, fields);
-  clearOutcomeReceipt(context.transaction, eventId);
 }
 
 /** The last remaining handover's repeatUntil is the last night of its schedule. */

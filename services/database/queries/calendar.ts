@@ -185,12 +185,3 @@ export function listOvernights(
   ];
   return addChildNames(database, listOvernightPlans(handovers, dateRange));
 }
-
-/** The stored receipt time belongs to the previous outcome; the server sends the new one. */
-export function clearOutcomeReceipt(database: Database, eventId: string): void {
-  database
-    .update(calendarEvents)
-    .set({ outcomeReceivedAt: null })
-    .where(eq(calendarEvents.id, eventId))
-    .run();
-}
