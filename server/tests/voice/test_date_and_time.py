@@ -58,6 +58,23 @@ def test_date_is_blank_without_one_definite_past_date(text):
     assert extract_draft(text).date is None
 
 
+@pytest.mark.parametrize("phrase", ["the third of june", "the 3rd June", "June third"])
+def test_month_is_not_taken_for_child_of_same_name(phrase):
+    fields = extract_draft(f"he never came on {phrase}", records=build_records(children=["June"]))
+
+    assert (fields.date, fields.child_ids) == (date(2026, 6, 3), [])
+
+
+def test_holiday_is_not_taken_for_child_of_same_name():
+    fields = extract_draft("He never came on Christmas Eve.", records=build_records(children=["Eve"]))
+
+    assert (fields.date, fields.child_ids) == (date(2026, 12, 24), [])
+
+
+def test_day_of_parent_named_patrick_is_not_holiday():
+    assert extract_draft("It was Patrick's day and he never came.", RECORDED_AT.replace(month=5)).date is None
+
+
 def test_incident_date_outranks_date_of_discovery():
     assert extract_draft("I only found out today that he left them alone on Saturday.").date == date(2027, 3, 6)
 

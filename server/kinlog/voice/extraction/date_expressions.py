@@ -16,7 +16,9 @@ HOLIDAY_DATES = {
     "new year's day": (1, 1),
     "australia day": (1, 26),
     "valentine's day": (2, 14),
-    "patrick's day": (3, 17),
+    "st patrick's day": (3, 17),
+    "st. patrick's day": (3, 17),
+    "saint patrick's day": (3, 17),
     "anzac day": (4, 25),
     "halloween": (10, 31),
     "bonfire night": (11, 5),
@@ -26,6 +28,7 @@ HOLIDAY_DATES = {
     "boxing day": (12, 26),
     "new year's eve": (12, 31),
 }
+HOLIDAY = "|".join(map(re.escape, HOLIDAY_DATES))
 # Before this hour, "today" and "tonight" still mean the day that has just ended.
 DAY_START_HOUR = 4
 # A month and day that is further back than this is more probably an upcoming date.
@@ -106,7 +109,7 @@ DATE_RULES: list[tuple[str, DateResolver]] = [
     (rf"(?P<count>\d) (?P<weekday>{WEEKDAY})s (?:ago|back)", resolve_weekday),
     (rf"(?P<weekday>{WEEKDAY})(?: night| morning)?,? (?:of )?last week", resolve_weekday_of_last_week),
     (rf"last week,? (?:on )?(?:the )?(?P<weekday>{WEEKDAY})", resolve_weekday_of_last_week),
-    (rf"(?:{'|'.join(HOLIDAY_DATES)})(?! (?:costume|party|disco|parade|card|plan|weekend|candy))", resolve_holiday),
+    (rf"(?:{HOLIDAY})(?! (?:costume|party|disco|parade|card|plan|weekend|candy))", resolve_holiday),
     (
         rf"{WEEKDAY_PREFIX}(?P<month>{MONTH})\.? (?:the )?(?P<day>\d{{1,2}})(?:th)?\b{YEAR_SUFFIX}",
         resolve_calendar_date,

@@ -3,7 +3,9 @@
 import re
 from collections.abc import Iterator
 
+from kinlog.voice.extraction.date_expressions import HOLIDAY, MONTH
 from kinlog.voice.extraction.mentions import Mention, apply_corrections, create_mention, remove_overlaps
+from kinlog.voice.extraction.number_words import ORDINALS
 from kinlog.voice.extraction.phonetics import build_phonetic_key, differs_only_in_vowels, is_short_form, is_similar_key
 from kinlog.voice.extraction.records import NamedRecord
 from kinlog.voice.extraction.transcript import Transcript, parse_transcript, split_words
@@ -20,6 +22,9 @@ NON_NAME_PREFIX = r"\b(?:a|an|the|my|his|their|our|your|this|i|he|she|we|they|it
 NON_NAME_SUFFIX = (
     r" (?:be|have|not|i|you|we|it|the|a|this|that|holidays?|break|camp|period|\d+\w*|first|second|third)\b"
 )
+ORDINAL = rf"(?:\d+(?:st|nd|rd|th)|{'|'.join(ORDINALS)})"
+MONTH_PREFIX = rf"\b(?:in|since|last|next|{ORDINAL}(?: of)?) "
+MONTH_SUFFIX = rf" (?:the )?(?:\d+|{ORDINAL}|twenty|thirty)\b(?! (?:time|min|hour))"
 
 # The value lists every record that the spoken name fits equally well.
 NameMention = Mention[list[NamedRecord]]
@@ -36,7 +41,8 @@ def find_name_mentions(transcript: Transcript, records: list[NamedRecord]) -> li
         for match in re.finditer(rf"\b(?:{alias})(?=s?\b)(?!'t)", transcript.folded_text)
     ]
     mentions = [mention for mention in exact_mentions if is_used_as_name(mention, transcript)]
-    return apply_corrections(remove_overlaps([*mentions, *find_misspelled_names(transcript, records)]))
+    mentions += find_misspelled_names(transcript, records)
+    return apply_corrections(remove_overlaps(mention for mention in mentions if not is_part_of_date(mention)))
 
 
 def replace_names_with_pronouns(transcript: Transcript, name_mentions: list[NameMention]) -> Transcript:
@@ -77,13 +83,16 @@ def is_used_as_name(mention: NameMention, transcript: Transcript) -> bool:
     if not is_common_word(word) or re.fullmatch("|".join(FAMILY_TITLES), word):
         return not (mention.is_followed_by("s") and is_common_word(f"{word}s"))
     if transcript.has_capitalization and not mention.is_preceded_by(r"^|[.?!] "):
-        is_month = word in ("april", "may", "june", "august") and (
-            mention.is_preceded_by(r"\b(?:in|(?:th|st|nd|rd) of|since|last|next) ")
-            or mention.is_followed_by(r" (?:the )?(?:\d|\w+th\b|first|second|third|twenty)")
-        )
-        return transcript.cased_text[mention.start].isupper() and not is_month
+        return transcript.cased_text[mention.start].isupper()
     is_first_name = any(split_name(record.name)[1][:1] == [word] for record in mention.value)
     return is_first_name and not mention.is_preceded_by(NON_NAME_PREFIX) and not mention.is_followed_by(NON_NAME_SUFFIX)
+
+
+def is_part_of_date(mention: NameMention) -> bool:
+    """Tell "June" from "the third of June", and "Eve" from "Christmas Eve"."""
+    if re.fullmatch(MONTH, mention.spoken_text):
+        return mention.is_preceded_by(MONTH_PREFIX) or mention.is_followed_by(MONTH_SUFFIX)
+    return any(match.start() <= mention.start < match.end() for match in re.finditer(HOLIDAY, mention.text))
 
 
 def find_misspelled_names(transcript: Transcript, records: list[NamedRecord]) -> Iterator[NameMention]:
