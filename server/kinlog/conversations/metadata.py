@@ -1,5 +1,6 @@
-"""Copies an upload without the metadata that can hold a location. A photo or video that fails is rejected."""
+"""Copies an upload without the metadata that can hold a location, and rejects a file for which that fails."""
 
+import re
 import shutil
 from pathlib import Path
 
@@ -8,10 +9,14 @@ import filetype
 from PIL import Image, ImageOps, ImageSequence
 from pillow_heif import is_supported as is_heif
 from pillow_heif import register_heif_opener
+from pypdf import PdfWriter
 
 from kinlog.core.errors import ErrorCode, InvalidRequestError
+from kinlog.exports.gps_detection import has_gps_position
+from kinlog.pdf.embedded_metadata import remove_embedded_metadata
 
 HEADER_BYTE_COUNT = 8192
+BINARY_BYTE_PATTERN = re.compile(rb"[\x00-\x08\x0e-\x1f]")
 IMAGE_FORMATS = ["JPEG", "PNG", "HEIF", "AVIF", "WEBP", "GIF", "TIFF"]
 ANIMATED_FORMATS = {"GIF", "PNG", "WEBP"}
 MAX_PIXEL_COUNT = 80_000_000
@@ -27,8 +32,12 @@ DEMUXER_AND_MUXER_BY_MIME = {
     "video/webm": ("matroska", "webm"),
     "video/x-matroska": ("matroska", "matroska"),
     "video/x-msvideo": ("avi", "avi"),
-    # Apple's Voice Memos stores the street name as the title.
     "audio/mp4": ("mov", "ipod"),
+    "audio/mpeg": ("mp3", "mp3"),
+    "audio/ogg": ("ogg", "ogg"),
+    "audio/x-wav": ("wav", "wav"),
+    "audio/x-flac": ("flac", "flac"),
+    "audio/x-aiff": ("aiff", "aiff"),
 }
 
 register_heif_opener()
@@ -38,12 +47,7 @@ def copy_without_metadata(source_path: Path, output_path: Path) -> str:
     """Return the media type of the copy. The type comes from the content, never from the name."""
     mime = detect_mime(source_path)
     try:
-        # BMP has no metadata.
-        if mime.startswith("image/") and mime != "image/bmp":
-            return reencode_image(source_path, output_path)
-        if mime.startswith("video/") or mime in DEMUXER_AND_MUXER_BY_MIME:
-            remux_media(source_path, output_path, *DEMUXER_AND_MUXER_BY_MIME[mime])
-            return mime
+        output_mime = convert_file(source_path, output_path, mime)
     except Exception as error:
         # Decoders raise many exception types on damaged input. An operating system error is not the file's fault.
         if type(error) is OSError and error.errno:
@@ -51,7 +55,23 @@ def copy_without_metadata(source_path: Path, output_path: Path) -> str:
         raise InvalidRequestError(
             ErrorCode.FILE_UNREADABLE, f"metadata removal for mime={mime} failed with {type(error).__name__}"
         ) from None
-    shutil.copyfile(source_path, output_path)
+    # Covers the formats that convert_file cannot rewrite, such as a ZIP, a DOCX or a camera's raw file.
+    if has_gps_position(output_path.read_bytes()):
+        raise InvalidRequestError(ErrorCode.FILE_HAS_LOCATION, f"GPS position cannot be removed from mime={mime}")
+    return output_mime
+
+
+def convert_file(source_path: Path, output_path: Path, mime: str) -> str:
+    # BMP has no metadata.
+    if mime.startswith("image/") and mime != "image/bmp":
+        return reencode_image(source_path, output_path)
+    if mime.startswith("video/") or mime in DEMUXER_AND_MUXER_BY_MIME:
+        remux_media(source_path, output_path, *DEMUXER_AND_MUXER_BY_MIME[mime])
+    # Any other PDF stays byte for byte, which keeps its digital signatures valid.
+    elif mime == "application/pdf" and has_gps_position(source_path.read_bytes()):
+        rewrite_pdf(source_path, output_path)
+    else:
+        shutil.copyfile(source_path, output_path)
     return mime
 
 
@@ -61,10 +81,12 @@ def detect_mime(path: Path) -> str:
     # `filetype` reports a 3GP file with a compatible MP4 brand as MP4, whose muxer rejects its codecs.
     if header[4:11] == b"ftyp3gp":
         return "video/3gpp"
-    if mime := filetype.guess_mime(header):
-        return str(mime)
-    if b"\0" not in header:
+    mime = str(filetype.guess_mime(header) or "")
+    # Text can start with the signature of a media format, such as "GIF" or "BM".
+    if not BINARY_BYTE_PATTERN.search(header) and not mime.startswith("application/"):
         return "text/plain"
+    if mime:
+        return mime
     if header[4:8] in ISO_MEDIA_BOX_TYPES:
         return "image/heif" if is_heif(header) else "video/mp4"
     return "application/octet-stream"
@@ -117,3 +139,12 @@ def remux_media(source_path: Path, output_path: Path, demuxer_name: str, muxer_n
             if packet.size:
                 packet.stream = output_streams[packet.stream_index]
                 output.mux(packet)
+
+
+def rewrite_pdf(source_path: Path, output_path: Path) -> None:
+    writer = PdfWriter(clone_from=source_path)
+    for page in writer.pages:
+        remove_embedded_metadata(page)
+    # Drops the metadata streams that nothing references any more.
+    writer.compress_identical_objects()
+    writer.write(output_path)

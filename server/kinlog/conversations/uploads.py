@@ -19,6 +19,13 @@ from kinlog.runtime import Runtime
 CONVERSION_SEMAPHORE = BoundedSemaphore(2)
 
 
+def build_file_name(uploaded_name: str, mime: str) -> str:
+    # Apple's Voice Memos names each M4A file after the street address at which it was recorded.
+    if mime == "audio/mp4":
+        return "Recording.m4a"
+    return add_content_extension(sanitize_file_name(uploaded_name), mime)
+
+
 def store_upload(
     runtime: Runtime,
     session: Session,
@@ -43,7 +50,7 @@ def store_upload(
             id=uuid4(),
             conversation_id=conversation_id,
             uploader_id=user.id,
-            file_name=add_content_extension(sanitize_file_name(file_name), mime),
+            file_name=build_file_name(file_name, mime),
             mime=mime,
             size_bytes=digest.size_bytes,
             sha256=digest.sha256,

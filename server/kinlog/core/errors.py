@@ -22,6 +22,7 @@ class ErrorCode(StrEnum):
 
     FILE_TOO_LARGE = auto()
     FILE_UNREADABLE = auto()
+    FILE_HAS_LOCATION = auto()
     HASH_MISMATCH = auto()
     STORAGE_QUOTA_EXCEEDED = auto()
     STORAGE_FULL = auto()

@@ -1,6 +1,7 @@
-"""Builds photos and videos that hold LOCATION_MARKER in their metadata."""
+"""Builds files that hold LOCATION_MARKER in their metadata."""
 
 from io import BytesIO
+from zipfile import ZIP_DEFLATED, ZipFile
 
 import av
 from PIL import ExifTags, Image
@@ -8,17 +9,24 @@ from PIL import ExifTags, Image
 LOCATION_MARKER = "+40.6892-074.0445/"
 
 
+def build_located_exif(orientation=1):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    exif[ExifTags.Base.ImageDescription] = LOCATION_MARKER
+    exif[ExifTags.IFD.GPSInfo] = {
+        ExifTags.GPS.GPSLatitude: (40.0, 41.0, 21.0),
+        ExifTags.GPS.GPSLongitude: (74.0, 2.0, 40.0),
+    }
+    return exif.tobytes()
+
+
 def build_located_photo(image_format, orientation=1, mode="RGB"):
     """Return a 64x32 image whose stored top left corner is white."""
     image = Image.new("RGB", (64, 32))
     image.paste("white", (0, 0, 16, 16))
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = orientation
-    exif[ExifTags.Base.ImageDescription] = LOCATION_MARKER
-    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "N", ExifTags.GPS.GPSLatitude: (40.0, 41.0, 21.0)}
     output = BytesIO()
     marker = LOCATION_MARKER.encode()
-    image.convert(mode).save(output, image_format, exif=exif.tobytes(), xmp=marker, comment=marker)
+    image.convert(mode).save(output, image_format, exif=build_located_exif(orientation), xmp=marker, comment=marker)
     return output.getvalue()
 
 
@@ -39,4 +47,29 @@ def build_located_video(container_format):
         for _ in range(5):
             container.mux(stream.encode(av.VideoFrame.from_image(Image.new("RGB", (64, 32)))))
         container.mux(stream.encode())
+    return output.getvalue()
+
+
+def build_located_audio(container_format, codec_name):
+    output = BytesIO()
+    with av.open(output, "w", format=container_format) as container:
+        container.metadata["title"] = LOCATION_MARKER
+        stream = container.add_stream(codec_name, rate=48_000, layout="mono")
+        frame = av.AudioFrame(format="s16", layout="mono", samples=48_000)
+        frame.planes[0].update(bytes(frame.planes[0].buffer_size))
+        frame.sample_rate = 48_000
+        container.mux([*stream.encode(frame), *stream.encode()])
+    return output.getvalue()
+
+
+def build_located_pdf():
+    output = BytesIO()
+    Image.new("RGB", (64, 32)).save(output, "PDF", exif=build_located_exif())
+    return output.getvalue()
+
+
+def build_located_zip():
+    output = BytesIO()
+    with ZipFile(output, "w", ZIP_DEFLATED) as zip_file:
+        zip_file.writestr("word/media/image1.jpeg", build_located_photo("JPEG"))
     return output.getvalue()
