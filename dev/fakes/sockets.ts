@@ -55,6 +55,11 @@ export class FakeSocketServer implements SocketAdapter {
       this.dropConnection(connection);
   }
 
+  /** Stops the frames of the open sockets without closing them, as a network change does. */
+  stallConnections(): void {
+    this.connections.clear();
+  }
+
   openSocket(_url: string, listeners: SocketListeners): Socket {
     this.connections.add(listeners);
     runLater(() => {
@@ -63,6 +68,7 @@ export class FakeSocketServer implements SocketAdapter {
     });
     return {
       sendText: (text) => {
+        if (!this.connections.has(listeners)) return;
         const frame: ClientFrame = JSON.parse(text);
         this.receivedFrames.push(frame);
         this.handlers.get(frame.type)?.(frame);

@@ -113,6 +113,18 @@ test("checkConnection skips the reconnect delay", async () => {
   expect(client.isConnected).toBe(true);
 });
 
+test("checkConnection does not postpone a pending heartbeat timeout", async () => {
+  server.setHandler("ping", () => {});
+  await startClient();
+  client.checkConnection();
+  await jest.advanceTimersByTimeAsync(RESPONSE_TIMEOUT_MS - 1);
+
+  client.checkConnection();
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(client.isConnected).toBe(false);
+});
+
 test("a stopped client does not reconnect", async () => {
   await startClient();
 

@@ -18,6 +18,7 @@ export class SocketClient {
   private isStarted = false;
   private socket: Socket | null = null;
   private failureCount = 0;
+  private isAwaitingPong = false;
   /** The one pending step: a reconnect, a heartbeat or a response timeout. */
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -64,6 +65,7 @@ export class SocketClient {
     clearTimeout(this.timer);
     this.socket?.close();
     this.socket = null;
+    this.isAwaitingPong = false;
     this.setConnected(false);
   }
 
@@ -78,6 +80,9 @@ export class SocketClient {
   }
 
   private sendHeartbeat(): void {
+    // A second ping would postpone the timeout of the first.
+    if (this.isAwaitingPong) return;
+    this.isAwaitingPong = true;
     this.setTimer(() => this.scheduleReconnect(), RESPONSE_TIMEOUT_MS);
     this.sendFrame({ type: "ping" });
   }
@@ -88,6 +93,7 @@ export class SocketClient {
       // Only a completed heartbeat resets the backoff, so a server that drops each new socket is not flooded.
       if (frame.type === "pong") this.failureCount = 0;
       if (frame.type === "auth.ok" || frame.type === "pong") {
+        this.isAwaitingPong = false;
         this.setTimer(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
         this.setConnected(true);
       }

@@ -207,6 +207,29 @@ test("a connected call resumes on a new socket", async () => {
   expect(session.state.phase).toBe("connected");
 });
 
+test("a call restarts ICE on a new socket after a network change", async () => {
+  const { server, peer, connection } = await createConnectedDevice();
+  server.setHandler("call.resume", () => peer.acceptCall());
+
+  server.stallConnections();
+  connection.setConnectionState("disconnected");
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(server.listReceivedFrames("call.signal").at(-1)).toMatchObject({
+    description: { sdp: "restart offer" },
+  });
+});
+
+test("a decline that a stalled socket lost is sent again", async () => {
+  const { server, session } = await createRingingDevice();
+  server.stallConnections();
+
+  session.endCall();
+  await jest.advanceTimersByTimeAsync(40_000);
+
+  expect(server.listReceivedFrames("call.end")).toHaveLength(1);
+});
+
 test.each([
   ["call.end", ({ controller }: Device) => controller.session!.endCall()],
   [

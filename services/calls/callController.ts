@@ -17,7 +17,8 @@ export class CallController {
   readonly changes = new Emitter();
   /** The latest call. It stays after it ends, until it is dismissed or replaced. */
   session: CallSession | null = null;
-  private unsentEndFrame: CallEndFrame | null = null;
+  /** Repeated on the next socket, because a dead socket drops a frame without an error. */
+  private lastEndFrame: CallEndFrame | null = null;
 
   constructor(
     private readonly adapter: CallAdapter,
@@ -65,13 +66,15 @@ export class CallController {
   }
 
   private sendFrame(frame: ClientFrame): void {
-    if (!this.socket.sendFrame(frame) && frame.type === "call.end")
-      this.unsentEndFrame = frame;
+    this.socket.sendFrame(frame);
+    if (frame.type === "call.end") this.lastEndFrame = frame;
+    // A network change kills the socket with the media, and the call would time out before the next heartbeat.
+    if (frame.type === "call.resume") this.socket.checkConnection();
   }
 
   private handleConnect(): void {
-    if (this.unsentEndFrame) this.socket.sendFrame(this.unsentEndFrame);
-    this.unsentEndFrame = null;
+    if (this.lastEndFrame) this.socket.sendFrame(this.lastEndFrame);
+    this.lastEndFrame = null;
     this.session?.requestServerState();
   }
 
