@@ -29,12 +29,9 @@ export function InviteLinkProvider({ children }: PropsWithChildren): ReactNode {
   const [pendingCode, setPendingCode] = useState<string | null>(null);
 
   useEffect(() => {
-    preferences
-      .getItem(STORAGE_KEY)
-      .then(
-        (storedCode) => setPendingCode((code) => code ?? storedCode),
-        logStorageError,
-      );
+    preferences.getItem(STORAGE_KEY).then((storedCode) => {
+      if (storedCode) setPendingCode((code) => code ?? storedCode);
+    }, logStorageError);
     return links.subscribeToUrls((url) => {
       const code = findInviteCode(url);
       if (!code) return;

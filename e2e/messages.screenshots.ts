@@ -83,6 +83,18 @@ test("thread screens", async ({ openDevice, account }) => {
   await captureScreen(page, "messages-list");
 
   await openThread(page);
+  await attachFile(
+    page,
+    "Damaged.png",
+    readFileSync("assets/icon.png").subarray(0, 100),
+  );
+  await pressButton(page, "Send");
+  await getVisibleText(page, /Not sent/).waitFor();
+  await captureScreen(page, "messages-not-sent");
+  await pressButton(page, /Not sent/);
+  await pressButton(page, "Discard message");
+  await pressButton(page, "Discard");
+
   await attachFile(page, "Drawing.png", readFileSync("assets/icon.png"));
   await page.context().setOffline(true);
   await captureScreen(page, "messages-offline");

@@ -137,6 +137,7 @@ test("a read while the sender is offline shows after reconnecting", async ({
   await sendMessage(page, "Pickup is at 5");
   await getVisibleText(page, /· Sent$/).waitFor();
   await page.context().setOffline(true);
+  await getVisibleText(page, "You're offline").waitFor();
   const coparentPage = await openDevice(coparent);
   await openThread(coparentPage);
   await expect
@@ -214,6 +215,16 @@ test.describe("a thread of 130 messages", () => {
 
   test("opens at the first unread message", async ({ thread: { page } }) => {
     await expect(getBubble(page, "Message 1")).toBeInViewport();
+  });
+
+  test("marks only the messages on screen as read", async ({
+    thread: { page },
+  }) => {
+    await expect(getBubble(page, "Message 1")).toBeInViewport();
+
+    await expect(
+      page.getByRole("tab", { name: /1[12]\d unread/, includeHidden: true }),
+    ).toBeAttached();
   });
 
   test("loads earlier pages while scrolling up from the latest message", async ({

@@ -6,6 +6,7 @@ import { Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
+import { MAX_COMPACT_FONT_SCALE } from "@/constants/theme";
 import { describeInviteExpiry } from "@/domain/messages/invites";
 import { useInviteDetail } from "@/hooks/messages/useInviteDetail";
 import type { ScreenProps } from "@/types/navigation";
@@ -40,6 +41,9 @@ export function InviteDetailScreen({
               selectable
               testID="invite-code"
               variant="display"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               style={[styles.centered, styles.code]}
             >
               {invite.code}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { EventPill } from "@/components/messages/EventPill";
 import { MessageBubble } from "@/components/messages/MessageBubble";
+import { UnreadDivider } from "@/components/messages/UnreadDivider";
 import { Text } from "@/components/Text";
 import { SPACING } from "@/constants/theme";
 import { formatDate } from "@/domain/formatting";
@@ -11,50 +12,52 @@ import {
   getSenderLabel,
 } from "@/domain/messages/messageWording";
 import type { ThreadItem } from "@/domain/messages/threadItems";
-import { useThumbnailUris } from "@/hooks/files/useThumbnailUris";
 import type { MessageActions } from "@/hooks/messages/useMessageActions";
-import { getErrorCodeMessage } from "@/services/api/errorMessages";
+import { usePendingCaption } from "@/hooks/messages/usePendingCaption";
+import { useThumbnailUri } from "@/hooks/messages/useThumbnailUri";
+import type { Message, PendingMessage } from "@/types/messages";
 
-type ThreadRowProps = {
-  item: ThreadItem;
+type PendingEntryProps = { pending: PendingMessage; actions: MessageActions };
+
+type MessageEntryProps = {
+  message: Message;
   isHighlighted: boolean;
   actions: MessageActions;
 };
 
-function RowContent({
-  item,
+type ThreadRowProps = {
+  item: ThreadItem;
+  isHighlighted: boolean;
+  isFirstUnread: boolean;
+  actions: MessageActions;
+};
+
+function PendingEntry({ pending, actions }: PendingEntryProps): ReactNode {
+  const thumbnailUri = useThumbnailUri(pending.file);
+  const caption = usePendingCaption(pending);
+  const hasError = pending.errorCode !== null;
+  return (
+    <MessageBubble
+      isOwn
+      senderLabel="You"
+      body={pending.body}
+      file={pending.file}
+      thumbnailUri={thumbnailUri}
+      caption={caption}
+      hasError={hasError}
+      onPress={
+        hasError ? () => actions.handleFailedMessagePress(pending) : undefined
+      }
+    />
+  );
+}
+
+function MessageEntry({
+  message,
   isHighlighted,
   actions,
-}: ThreadRowProps): ReactNode {
-  const file =
-    item.kind === "pending" ? item.pending.file : item.message.attachment;
-  const [thumbnailUri] = Object.values(useThumbnailUris(file ? [file] : []));
-
-  if (item.kind === "pending") {
-    const { body, errorCode } = item.pending;
-    return (
-      <MessageBubble
-        isOwn
-        senderLabel="You"
-        body={body}
-        file={file}
-        thumbnailUri={thumbnailUri}
-        caption={
-          errorCode
-            ? `Not sent. ${getErrorCodeMessage(errorCode)} Tap for options.`
-            : "Sending…"
-        }
-        hasError={errorCode !== null}
-        onPress={
-          errorCode
-            ? () => actions.handleFailedMessagePress(item.pending)
-            : undefined
-        }
-      />
-    );
-  }
-
-  const { message } = item;
+}: MessageEntryProps): ReactNode {
+  const thumbnailUri = useThumbnailUri(message.attachment);
   if (message.type === "call_log" || message.type === "system") {
     return (
       <EventPill
@@ -68,7 +71,7 @@ function RowContent({
       isOwn={message.isOwn}
       senderLabel={getSenderLabel(message)}
       body={message.body}
-      file={file}
+      file={message.attachment}
       thumbnailUri={thumbnailUri}
       caption={buildMessageCaption(message)}
       isHighlighted={isHighlighted}
@@ -78,8 +81,12 @@ function RowContent({
   );
 }
 
-export function ThreadRow(props: ThreadRowProps): ReactNode {
-  const { item } = props;
+export function ThreadRow({
+  item,
+  isHighlighted,
+  isFirstUnread,
+  actions,
+}: ThreadRowProps): ReactNode {
   return (
     <View style={styles.row}>
       {item.kind === "message" && item.isFirstOfDay && (
@@ -87,16 +94,26 @@ export function ThreadRow(props: ThreadRowProps): ReactNode {
           {formatDate(item.message.sentAt, "fullDate")}
         </Text>
       )}
-      <RowContent {...props} />
+      {isFirstUnread && <UnreadDivider />}
+      {item.kind === "pending" ? (
+        <PendingEntry pending={item.pending} actions={actions} />
+      ) : (
+        <MessageEntry
+          message={item.message}
+          isHighlighted={isHighlighted}
+          actions={actions}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
-  day: { marginBottom: SPACING.md, textAlign: "center" },
+  day: { textAlign: "center" },
 });

@@ -62,13 +62,17 @@ function Thread({ conversation, searchResult }: ThreadProps): ReactNode {
   const {
     query,
     listRef,
+    firstUnreadId,
     isNearEnd,
     handleShowEarlier,
     handleShowNewer,
+    handleScroll,
     handleScrollFailure,
     handleShowLatest,
     handleViewableItemsChanged,
   } = useMessageList(conversation, searchResult);
+  // A full name does not fit between four buttons. The menu shows it.
+  const [peerFirstName] = conversation.peerName.split(" ");
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -76,7 +80,7 @@ function Thread({ conversation, searchResult }: ThreadProps): ReactNode {
       style={styles.fill}
     >
       <Screen
-        title={conversation.peerName}
+        title={peerFirstName}
         onBack={handleBack}
         actions={
           <>
@@ -103,6 +107,7 @@ function Thread({ conversation, searchResult }: ThreadProps): ReactNode {
                   <ThreadRow
                     item={item}
                     isHighlighted={item.key === searchResult?.id}
+                    isFirstUnread={item.key === firstUnreadId}
                     actions={messageActions}
                   />
                 )}
@@ -133,8 +138,10 @@ function Thread({ conversation, searchResult }: ThreadProps): ReactNode {
                     />
                   )
                 }
+                // At the newest message, this extends the range to the messages that arrive next.
                 onStartReached={hasLater ? null : handleShowNewer}
                 onEndReached={handleShowEarlier}
+                onScroll={handleScroll}
                 onScrollToIndexFailed={handleScrollFailure}
                 onViewableItemsChanged={handleViewableItemsChanged}
               />

@@ -114,9 +114,7 @@ test("accepting opens the thread", async () => {
 
   await pressButton("Accept invite");
 
-  expect(
-    await screen.findByRole("heading", { name: "Daniel Reyes" }),
-  ).toBeVisible();
+  expect(await screen.findByRole("heading", { name: "Daniel" })).toBeVisible();
 });
 
 test("a rejected code shows the reason at the field", async () => {

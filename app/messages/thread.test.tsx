@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { FakeConversation } from "@/dev/fakes/conversation";
+import { createDataUri, FakeFileStore } from "@/dev/fakes/files";
 import { saveLockSetting } from "@/services/account/lockSetting";
 import { createFakeAdapters } from "@/test-utils/fakeAdapters";
 import {
@@ -32,16 +33,20 @@ async function selectMenuAction(label: string) {
 }
 
 /** Jest has no layout, so the test reports what the list would. */
-async function receiveVisibleMessage() {
-  const { id } = await act(async () =>
-    conversation.addMessage({ body: "Stuck at work" }),
-  );
-  await screen.findByTestId("message", { includeHiddenElements: true });
+function reportVisibleMessage(id: string) {
   fireEvent(
     screen.getByTestId("thread", { includeHiddenElements: true }),
     "viewableItemsChanged",
     { viewableItems: [{ key: id }] },
   );
+}
+
+async function receiveVisibleMessage() {
+  const { id } = await act(async () =>
+    conversation.addMessage({ body: "Stuck at work" }),
+  );
+  await screen.findByTestId("message", { includeHiddenElements: true });
+  reportVisibleMessage(id);
 }
 
 async function receiveMessageInBackground() {
@@ -94,6 +99,24 @@ test("a message over the length limit is rejected at the field", async () => {
 
   expect(screen.getByText("Use 10,000 characters or fewer.")).toBeVisible();
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+test("an upload shows its progress", async () => {
+  jest
+    .spyOn(FakeFileStore.prototype, "uploadFile")
+    .mockImplementationOnce(
+      (_path, { onProgress }) => new Promise(() => onProgress?.(0.62)),
+    );
+  adapters.media.pickDocuments = async () => [
+    { uri: createDataUri("Swim at 4"), fileName: "schedule.txt" },
+  ];
+  await openThread();
+  await pressButton("Attach a file");
+  await pressButton("Choose a file");
+
+  await pressButton("Send");
+
+  expect(await screen.findByText("Sending… 62%")).toBeVisible();
 });
 
 test("a draft survives a restart", async () => {
@@ -163,6 +186,24 @@ test("a visible message is marked read", async () => {
   expect(conversation.user.lastReadSequenceNumber).toBe(1);
 });
 
+test("no message is marked read before the list scrolls to the first unread one", async () => {
+  conversation.addMessage({ body: "Stuck at work" });
+  const newestMessage = conversation.addMessage({ body: "Be there in 15" });
+  await openThread();
+
+  reportVisibleMessage(newestMessage.id);
+
+  expect(conversation.user.lastReadSequenceNumber).toBe(0);
+});
+
+test("a divider precedes the unread messages", async () => {
+  conversation.addMessage({ body: "Stuck at work" });
+
+  await openThread();
+
+  expect(screen.getByText("New messages")).toBeVisible();
+});
+
 test("a message that arrives in the background is not marked read", async () => {
   await openThread();
 
@@ -220,6 +261,20 @@ test("a call is shown with its outcome", async () => {
   await openThread();
 
   expect(await screen.findByText(/^Voice call, not answered · /)).toBeVisible();
+});
+
+test("a call that started on an earlier day shows its date", async () => {
+  conversation.addMessage({
+    type: "call_log",
+    callMode: "voice",
+    callEndReason: "completed",
+    callStartedAt: new Date(2026, 2, 31, 23, 55).toISOString(),
+    sentAt: new Date(2026, 3, 1, 0, 10).toISOString(),
+  });
+
+  await openThread();
+
+  expect(await screen.findByText(/^Voice call · .*Mar/)).toBeVisible();
 });
 
 test("a search result opens in the thread", async () => {

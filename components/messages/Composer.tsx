@@ -27,7 +27,7 @@ export type ComposerProps = {
 };
 
 function describeMetadataRemoval({ mime }: FileReference): string {
-  return ["image", "video"].includes(getPreviewType(mime))
+  return ["image", "video", "audio"].includes(getPreviewType(mime))
     ? "Any location stored in this file is removed before it is delivered."
     : "Check this file for private details before you send it.";
 }

@@ -5,9 +5,9 @@ import { Icon, type IconName } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { RADII, SPACING } from "@/constants/theme";
-import { formatDate } from "@/domain/formatting";
 import {
   describeMessage,
+  formatThreadTime,
   getDisplayedTime,
   getSenderLabel,
 } from "@/domain/messages/messageWording";
@@ -42,7 +42,7 @@ export function EventPill({ message, onPress }: EventPillProps): ReactNode {
         />
         <Text variant="detail" style={styles.label}>
           {describeMessage(message)} ·{" "}
-          {formatDate(getDisplayedTime(message), "time")}
+          {formatThreadTime(getDisplayedTime(message), message.sentAt)}
         </Text>
       </View>
     </Touchable>

@@ -46,7 +46,9 @@ export function MessageBubble({
       style={[
         styles.bubble,
         isOwn ? styles.own : styles.peer,
-        { backgroundColor: isOwn ? colors.card : colors.surface },
+        isOwn
+          ? { backgroundColor: colors.card, borderColor: colors.card }
+          : { backgroundColor: colors.surface, borderColor: colors.section },
         isHighlighted && { borderColor: colors.primary },
         hasError && { borderColor: colors.error },
       ]}
@@ -74,7 +76,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderWidth: 2,
-    borderColor: "transparent",
     borderRadius: RADII.card,
     boxShadow: SHADOWS.card,
   },

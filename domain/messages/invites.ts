@@ -3,12 +3,13 @@ import { z } from "zod";
 import { formatDate } from "@/domain/formatting";
 import type { InviteResponse } from "@/types/api";
 
-const INVITE_URL_PATTERN = /\/invite\/([a-z0-9]{8})\/?$/i;
+const INVITE_URL_PATTERN = /\/invite\/([a-z0-9]{8})\b/i;
 
+/** Also accepts the whole shared text, because messaging apps copy only whole messages. */
 export const inviteCodeSchema = z
   .string()
-  .overwrite((code) =>
-    code
+  .overwrite((text) =>
+    (findInviteCode(text) ?? text)
       .normalize("NFKC")
       .toUpperCase()
       .replace(/[^A-Z0-9]/g, ""),

@@ -21,6 +21,11 @@ export function getDisplayedTime({ callStartedAt, sentAt }: Message): string {
   return callStartedAt ?? sentAt;
 }
 
+/** Adds the date when it differs from that of `sentAt`, which the thread's day heading shows. */
+export function formatThreadTime(time: string, sentAt: string): string {
+  return formatDate(time, isSameDay(time, sentAt) ? "time" : "dateTime");
+}
+
 /** Returns the text of a message of any type. */
 export function describeMessage(message: Message): string {
   const { systemEvent, callMode, callEndReason, callDurationSeconds } = message;
@@ -43,9 +48,7 @@ function describeDelivery({
 }: Message): string | null {
   if (!isOnServer) return "Only on this phone";
   if (!isOwn) return null;
-  return readAt
-    ? `Read ${formatDate(readAt, isSameDay(readAt, sentAt) ? "time" : "dateTime")}`
-    : "Sent";
+  return readAt ? `Read ${formatThreadTime(readAt, sentAt)}` : "Sent";
 }
 
 /** Returns the line under a bubble, such as "5:01 PM · Read 5:22 PM". */

@@ -6,7 +6,6 @@ import { useWorkspace } from "@/context/WorkspaceContext";
 import { longTextSchema } from "@/domain/fieldSchemas";
 import { describeCallRestriction } from "@/domain/messages/messageWording";
 import { useFilePicker } from "@/hooks/files/useFilePicker";
-import { useThumbnailUris } from "@/hooks/files/useThumbnailUris";
 import {
   deleteLocalFile,
   EMPTY_DRAFT,
@@ -16,6 +15,8 @@ import {
 import { showErrorToast } from "@/services/toasts";
 import type { ImportedFile } from "@/types/files";
 import type { Conversation, MessageDraft } from "@/types/messages";
+
+import { useThumbnailUri } from "./useThumbnailUri";
 
 export function useComposer(
   conversation: Conversation,
@@ -29,7 +30,7 @@ export function useComposer(
   );
   const sentDraftRef = useRef<MessageDraft>(null);
   const { body, file } = draft;
-  const thumbnailUris = useThumbnailUris(file ? [file] : []);
+  const thumbnailUri = useThumbnailUri(file);
   const errorMessage = longTextSchema.safeParse(body.trim()).error?.issues[0]
     .message;
 
@@ -68,7 +69,7 @@ export function useComposer(
   return {
     body,
     file,
-    thumbnailUri: file ? thumbnailUris[file.id] : undefined,
+    thumbnailUri,
     errorMessage,
     notice: describeCallRestriction(conversation),
     isImporting,

@@ -7,14 +7,13 @@ import {
   type ThreadItem,
 } from "@/domain/messages/threadItems";
 import { useLocalQuery } from "@/hooks/data/useLocalQuery";
-import { findFirstUnreadMessage } from "@/services/database/queries/conversations";
 import {
   findLastMessage,
   listPendingMessages,
   readThreadPage,
   type ThreadRange,
 } from "@/services/database/queries/messages";
-import type { Conversation, MessageAnchor } from "@/types/messages";
+import type { MessageAnchor } from "@/types/messages";
 
 const PAGE_SIZE = 50;
 
@@ -41,26 +40,22 @@ function createRange(anchor: MessageAnchor | null): ThreadRange {
 
 /** Loads a page on each side of one message, so that opening a thread costs the same at any length. */
 export function useThreadItems(
-  conversation: Conversation,
+  conversationId: string,
   initialAnchor: MessageAnchor | undefined,
 ): ThreadItems {
   const { database } = useWorkspace();
   const [listKey, setListKey] = useState(0);
   const [range, setRange] = useState(() =>
-    createRange(
-      initialAnchor ??
-        findFirstUnreadMessage(database, conversation) ??
-        findLastMessage(database, conversation.id),
-    ),
+    createRange(initialAnchor ?? findLastMessage(database, conversationId)),
   );
   const query = useLocalQuery(
-    ["thread", conversation.id, range, listKey],
+    ["thread", conversationId, range, listKey],
     () => {
       const { earlierMessages, laterMessages, hasEarlier, hasLater } =
-        readThreadPage(database, conversation.id, range);
+        readThreadPage(database, conversationId, range);
       const pendingMessages = hasLater
         ? []
-        : listPendingMessages(database, conversation.id);
+        : listPendingMessages(database, conversationId);
       return {
         items: buildThreadItems(
           [...earlierMessages, ...laterMessages],
@@ -89,7 +84,7 @@ export function useThreadItems(
         laterCount: (query.data?.laterItemCount ?? 0) + PAGE_SIZE,
       })),
     loadLatestPage() {
-      setRange(createRange(findLastMessage(database, conversation.id)));
+      setRange(createRange(findLastMessage(database, conversationId)));
       setListKey(listKey + 1);
     },
   };

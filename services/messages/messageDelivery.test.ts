@@ -260,6 +260,7 @@ describe("sending", () => {
 
     await runWhileDisconnected(() => {});
 
+    expect(sockets.listReceivedFrames("message.send")).toHaveLength(2);
     expect(listStoredBodies()).toEqual(["a"]);
     expect(listPendingMessages(workspace.database)).toEqual([]);
   });
@@ -312,20 +313,24 @@ describe("sending", () => {
     expect(await workspace.files.findUri(file.localPath)).toBeNull();
   });
 
-  test("a failed upload is kept and does not block the next message", async () => {
+  test("a text does not wait for an earlier upload", async () => {
+    server.setHandler(UPLOAD_ROUTE, () => new Promise(() => {}));
+    await sendMessage("a", await importTextFile());
+
+    await sendMessage("b");
+
+    expect(listStoredBodies()).toEqual(["b"]);
+  });
+
+  test("a failed upload keeps its text and the error code", async () => {
     server.setHandler(UPLOAD_ROUTE, () =>
       Promise.reject(new AppError("file_unreadable", "")),
     );
 
-    sender.sendDraft(conversation.id, {
-      body: "a",
-      file: await importTextFile(),
-    });
-    await sendMessage("b");
+    await sendMessage("a", await importTextFile());
 
     expect(listPendingMessages(workspace.database)).toMatchObject([
       { body: "a", errorCode: "file_unreadable" },
     ]);
-    expect(listStoredBodies()).toEqual(["b"]);
   });
 });

@@ -1,18 +1,23 @@
 import { AppError } from "@/services/api/errors";
 import type { SocketClient } from "@/services/api/socketClient";
 import { listPendingMessages } from "@/services/database/queries/messages";
-import type { Unsubscribe } from "@/services/emitter";
+import { Emitter, type Unsubscribe } from "@/services/emitter";
 import { uploadFile } from "@/services/files/transfers";
 import { logError } from "@/services/logger";
 import type { Workspace } from "@/services/workspace";
 import type { ConversationFileResponse, ServerFrame } from "@/types/api";
-import type { ImportedFile } from "@/types/files";
+import type { ImportedFile, UploadProgress } from "@/types/files";
 import type { MessageDraft, PendingMessage } from "@/types/messages";
 
 import { enqueueDraft, updatePendingMessage } from "./drafts";
 
-/** Sends pending messages in order, and again on each new connection until MessageReceiver stores them. */
+/**
+ * Sends pending messages in order, and again on each new connection until MessageReceiver stores them.
+ * A text does not wait for an earlier upload, which can take minutes.
+ */
 export class MessageSender {
+  readonly progressChanges = new Emitter();
+  uploadProgress: UploadProgress = {};
   /** The client message IDs that were sent on the current connection. */
   private readonly sentIds = new Set<string>();
   private isUploading = false;
@@ -61,16 +66,17 @@ export class MessageSender {
   }
 
   private sendPendingMessages(): void {
-    if (this.isUploading || !this.socket.isConnected) return;
+    if (!this.socket.isConnected) return;
     for (const pending of listPendingMessages(this.workspace.database)) {
       const { conversationId, clientMessageId, body, file, attachmentId } =
         pending;
       if (pending.errorCode || this.sentIds.has(clientMessageId)) continue;
       if (file && !attachmentId) {
-        this.uploadAndResume(pending, file).catch((error) =>
-          logError("uploadAndResume", error),
-        );
-        return;
+        if (!this.isUploading)
+          this.uploadAndResume(pending, file).catch((error) =>
+            logError("uploadAndResume", error),
+          );
+        continue;
       }
       this.sentIds.add(clientMessageId);
       this.socket.sendFrame({
@@ -102,6 +108,7 @@ export class MessageSender {
             fields: { fileName: file.fileName },
           },
           signal,
+          onProgress: (fraction) => this.setProgress({ [file.id]: fraction }),
         },
       );
       updatePendingMessage(this.workspace, clientMessageId, {
@@ -114,7 +121,13 @@ export class MessageSender {
       updatePendingMessage(this.workspace, clientMessageId, { errorCode });
     } finally {
       this.isUploading = false;
+      this.setProgress({});
     }
     this.sendPendingMessages();
+  }
+
+  private setProgress(uploadProgress: UploadProgress): void {
+    this.uploadProgress = uploadProgress;
+    this.progressChanges.emit();
   }
 }
