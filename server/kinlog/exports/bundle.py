@@ -4,8 +4,8 @@ from kinlog.adapters.storage import FileStorage
 from kinlog.core.errors import NotFoundError
 from kinlog.exports.archive import OmissionReason, SourceFile, open_archive
 from kinlog.exports.gps_detection import has_gps_position
-from kinlog.exports.progress import iterate_with_progress
 from kinlog.exports.schemas import BundleRequest, ReportOriginal
+from kinlog.jobs.progress import iterate_with_progress
 from kinlog.jobs.service import JobContext
 from kinlog.models.reports import Report
 from kinlog.reports.cited_files import CitedFile, list_cited_files

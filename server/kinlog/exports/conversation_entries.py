@@ -11,8 +11,8 @@ from kinlog.adapters.storage import compute_file_digest
 from kinlog.conversations.reads import build_read_at_column
 from kinlog.conversations.schemas import ConversationResponse
 from kinlog.exports.archive import ArchiveWriter, SourceFile
-from kinlog.exports.progress import iterate_with_progress
 from kinlog.exports.records import FETCH_ROW_COUNT, ExportedMessage
+from kinlog.jobs.progress import iterate_with_progress
 from kinlog.jobs.service import JobContext
 from kinlog.models.conversations import Conversation, ConversationFile, Message
 from kinlog.reports.schemas import TranscriptRequest

@@ -19,6 +19,8 @@ from kinlog.models.jobs import FileJob, JobState
 from kinlog.runtime import Runtime
 
 HEARTBEAT_TIMEOUT = timedelta(minutes=10)
+# A duplicate queue message is harmless, because only one worker can claim the job.
+CLAIM_TIMEOUT = timedelta(minutes=1)
 MAX_ATTEMPT_COUNT = 3
 
 JobType = TypeVar("JobType", bound=FileJob)
@@ -138,14 +140,12 @@ def get_error_code(error: Exception) -> ErrorCode:
 def requeue_stalled_jobs(runtime: Runtime, model: type[FileJob], task_name: str) -> None:
     """Requeue jobs whose worker or queue message was lost. A job that keeps crashing its worker fails."""
     current_time = runtime.clock.get_current_time()
+    active_at = func.coalesce(model.heartbeat_at, model.created_at)
+    is_unclaimed = (model.state == JobState.PENDING) & (active_at < current_time - CLAIM_TIMEOUT)
+    is_abandoned = (model.state == JobState.PROCESSING) & (active_at < current_time - HEARTBEAT_TIMEOUT)
     with runtime.session_factory.begin() as session:
         stalled_jobs = session.scalars(
-            select(model)
-            .where(
-                model.state.in_([JobState.PENDING, JobState.PROCESSING]),
-                func.coalesce(model.heartbeat_at, model.created_at) < current_time - HEARTBEAT_TIMEOUT,
-            )
-            .with_for_update(skip_locked=True)
+            select(model).where(is_unclaimed | is_abandoned).with_for_update(skip_locked=True)
         ).all()
         for job in stalled_jobs:
             job.heartbeat_at = current_time

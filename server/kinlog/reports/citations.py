@@ -13,7 +13,7 @@ from kinlog.pdf.exhibits import ConvertedFile, ExhibitPage, convert_file
 from kinlog.pdf.processes import map_concurrently
 from kinlog.reports.cited_files import CitedFile
 from kinlog.reports.formatting import DateFormatter, format_file_size
-from kinlog.reports.initials import NameRedactor
+from kinlog.reports.redaction import Redactor
 from kinlog.sync.records import AttachmentSummary
 
 # Merging holds every exhibit in memory.
@@ -65,7 +65,7 @@ class CitationIndex:
     """Exhibit numbers follow the order of the `cite_file` calls."""
 
     dates: DateFormatter
-    redactor: NameRedactor
+    redactor: Redactor
     converted_files: dict[str, ConvertedFile]
     exhibits: dict[str, Exhibit] = field(default_factory=dict)
     cited_files: dict[str, CitedFile] = field(default_factory=dict)

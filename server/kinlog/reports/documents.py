@@ -8,7 +8,8 @@ from pathlib import Path
 from uuid import UUID
 
 from kinlog.adapters.storage import compute_file_digest
-from kinlog.jobs.service import JobContext, ProgressCallback
+from kinlog.jobs.progress import scale_progress
+from kinlog.jobs.service import JobContext
 from kinlog.models.reports import PdfVerification
 from kinlog.pdf.blocks import Block, HeadingBlock, PageSetup, TitleBlock
 from kinlog.pdf.renderer import render_pdf
@@ -30,10 +31,6 @@ class Document:
     blocks: list[Block]
     entry_count: int
     cited_files: list[CitedFile] = field(default_factory=list)
-
-
-def scale_progress(report_progress: ProgressCallback, start: float, end: float) -> ProgressCallback:
-    return lambda fraction: report_progress(start + fraction * (end - start))
 
 
 def insert_month_headings(
@@ -61,7 +58,7 @@ def write_document(
         verification_url=f"{runtime.settings.public_url.rstrip('/')}/verify/{code}",
     )
     blocks = [TitleBlock(document.title, dates.format_period()), *document.blocks]
-    report_progress = scale_progress(context.report_progress, 0, RENDERED_PROGRESS)
+    report_progress = scale_progress(context, 0, RENDERED_PROGRESS).report_progress
     page_count = render_pdf(page_setup, blocks, work_directory, context.output_path, report_progress)
     sha256 = compute_file_digest(context.output_path).sha256
     with runtime.session_factory.begin() as session:

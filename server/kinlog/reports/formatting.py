@@ -16,6 +16,8 @@ from kinlog.sync.records import IncidentContent
 LETTER_PAPER_REGIONS = {"BZ", "CA", "CL", "CO", "CR", "GT", "MX", "NI", "PA", "PH", "PR", "SV", "US", "VE"}
 # Language, optional script, region.
 REGION_PATTERN = re.compile(r"[A-Z]+(?:[-_][A-Z]{4})?[-_]([A-Z]{2})(?![A-Z])")
+# The device's region setting, when it differs from that of its language.
+REGION_OVERRIDE_PATTERN = re.compile(r"\bRG[-=]([A-Z]{2})")
 FALLBACK_LOCALE = "en_GB"
 
 # "time", a CLDR date format name, or a CLDR skeleton.
@@ -23,7 +25,7 @@ DateStyle = Literal["time", "long", "full", "yMMMM", "yMMMd", "yMMMEd"]
 
 
 def get_region(locale_name: str) -> str | None:
-    match = REGION_PATTERN.match(locale_name.upper())
+    match = REGION_OVERRIDE_PATTERN.search(locale_name.upper()) or REGION_PATTERN.match(locale_name.upper())
     return match.group(1) if match else None
 
 

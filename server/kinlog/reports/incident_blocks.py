@@ -5,8 +5,8 @@ from kinlog.pdf.blocks import IncidentBlock, IncidentVersion, LabelledValue
 from kinlog.reports.citations import CitationIndex
 from kinlog.reports.formatting import DateFormatter
 from kinlog.reports.incident_queries import IncidentEntry
-from kinlog.reports.initials import NameRedactor
-from kinlog.reports.locations import format_location, redact_coordinates
+from kinlog.reports.locations import format_location
+from kinlog.reports.redaction import Redactor
 from kinlog.reports.schemas import ReportRequest
 from kinlog.reports.severity import SEVERITY_LABELS
 from kinlog.sync.records import IncidentSnapshot
@@ -20,7 +20,7 @@ DETAIL_LABELS = ["Local time", "People", "Children", "Location"]
 class IncidentBlockBuilder:
     request: ReportRequest
     dates: DateFormatter
-    redactor: NameRedactor
+    redactor: Redactor
     citations: CitationIndex
 
     def build_block(self, entry: IncidentEntry, number: int) -> IncidentBlock:
@@ -82,7 +82,7 @@ class IncidentBlockBuilder:
             "Location": redact_text(format_location(version, self.request)),
             "Cites": ", ".join(map(redact_text, version.document_titles)),
             "Attached": ", ".join(file_names) if self.request.lists_attachments else "",
-            "Notes": redact_text(redact_coordinates(version.notes.strip(), self.request)),
+            "Notes": redact_text(version.notes.strip()),
         }
 
     def _describe_provenance(self, entry: IncidentEntry) -> str:

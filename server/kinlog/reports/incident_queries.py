@@ -112,15 +112,17 @@ def load_documents(session: Session, workspace_id: UUID) -> dict[UUID, CitedDocu
     return {document.id: CitedDocument(document.title, attachment) for document, attachment in rows}
 
 
-def load_name_redactor(
-    session: Session, workspace_id: UUID, entries: Sequence[IncidentEntry], parent_names: Sequence[str]
-) -> NameRedactor:
-    """Cover every child of the workspace, deleted or not, and the names that they had in earlier versions."""
+def load_name_redactor(session: Session, workspace_id: UUID, parent_names: Sequence[str]) -> NameRedactor:
+    """Cover every child of the workspace, deleted or not, and the names that they had in any revision."""
     children = session.scalars(select(Child).filter_by(workspace_id=workspace_id).order_by(Child.created_at, Child.id))
     names_by_child_id = {child.id: [child.name] for child in children}
-    for entry in entries:
-        for version in entry.earlier_versions:
-            for child_id, name in zip(version.child_ids, version.child_names, strict=True):
-                names_by_child_id.setdefault(child_id, []).append(name)
+    snapshot = IncidentRevision.snapshot
+    for child_ids, child_names in session.execute(
+        select(snapshot["childIds"], snapshot["childNames"])
+        .where(IncidentRevision.workspace_id == workspace_id)
+        .distinct()
+    ):
+        for child_id, name in zip(child_ids, child_names, strict=True):
+            names_by_child_id.setdefault(UUID(child_id), []).append(name)
     contact_names = session.scalars(select(Contact.name).filter_by(workspace_id=workspace_id))
     return NameRedactor(list(names_by_child_id.values()), [*parent_names, *contact_names])

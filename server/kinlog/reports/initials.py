@@ -81,25 +81,38 @@ def assign_initials(names: Sequence[str]) -> list[str]:
     ]
 
 
+def list_name_forms(words: tuple[str, ...]) -> list[tuple[str, ...]]:
+    """Return the first name alone, with each other name, and with all of them."""
+    return [words[:1], *((words[0], word) for word in words[1:]), words]
+
+
+def count_name_bearers(names_by_person: Iterable[Sequence[tuple[str, ...]]]) -> Counter[str]:
+    """Count the people whom each lower-case name form can mean."""
+    bearer_counts: Counter[str] = Counter()
+    for names in names_by_person:
+        bearer_counts.update({" ".join(form).lower() for words in names for form in list_name_forms(words)})
+    return bearer_counts
+
+
 def build_rules(names_by_child: Sequence[Sequence[str]], adult_names: Iterable[str]) -> list[NameRule]:
-    adult_words = {word.lower() for name in adult_names for word in split_name(name)}
+    split_adult_names = [split_name(name.lower()) for name in adult_names]
+    adult_words = {word for words in split_adult_names for word in words}
     split_names_by_child = [sorted(set(filter(None, map(split_name, names)))) for names in names_by_child]
-    first_word_counts = Counter(word for names in split_names_by_child for word in {words[0] for words in names})
+    bearer_counts = count_name_bearers([*split_names_by_child, *([words] for words in split_adult_names if words)])
     all_initials = assign_initials([names[0] for names in names_by_child])
     name_rules, other_word_rules = [], []
     for names, initials in zip(split_names_by_child, all_initials, strict=True):
         for words in names:
-            first_word, *other_words = words
-            # A first name that two children share must not be attributed to either.
-            replacement = initials if first_word_counts[first_word] == 1 else get_initials(first_word)
-            is_common_word = COMMON_WORD_PATTERN.fullmatch(first_word.lower()) is not None
-            name_rules.append(NameRule((first_word,), replacement, is_common_word or len(first_word) <= 2))
-            name_rules += [NameRule((first_word, word), initials) for word in other_words]
-            name_rules.append(NameRule(words, initials))
+            for form in list_name_forms(words):
+                name = " ".join(form).lower()
+                # A name that a sibling or an adult also has must not be attributed to this child.
+                replacement = initials if bearer_counts[name] == 1 else get_initials(name)
+                is_common_word = len(name) <= 2 or COMMON_WORD_PATTERN.fullmatch(name) is not None
+                name_rules.append(NameRule(form, replacement, is_common_word))
             # A surname that an adult shares identifies no child, and replacing it would obscure the adult.
             other_word_rules += [
                 NameRule((word,), get_initials(word), is_ambiguous=True)
-                for word in other_words
+                for word in words[1:]
                 if len(word) > 1 and word.lower() not in adult_words
             ]
     # The first alternative that matches wins, and the sort is stable.

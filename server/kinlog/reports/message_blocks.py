@@ -7,8 +7,8 @@ from kinlog.models.conversations import Conversation, MessageType, SystemEvent
 from kinlog.pdf.blocks import LabelledValue, MessageBlock, Sender, SystemEventBlock
 from kinlog.reports.citations import CitationIndex
 from kinlog.reports.formatting import DateFormatter
-from kinlog.reports.initials import NameRedactor
 from kinlog.reports.message_queries import MessageEntry
+from kinlog.reports.redaction import Redactor
 
 SYSTEM_EVENT_DESCRIPTIONS = {
     SystemEvent.CLOSED: "closed the conversation",
@@ -26,7 +26,7 @@ MESSAGE_EXPLANATIONS = [
 class MessageBlockBuilder:
     conversations: Sequence[Conversation]
     dates: DateFormatter
-    redactor: NameRedactor
+    redactor: Redactor
     citations: CitationIndex
     lists_attachments: bool = True
 

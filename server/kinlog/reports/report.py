@@ -1,16 +1,16 @@
 """Assembles the incident report: summary, schedule, entries in time order, exhibits."""
 
-from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from kinlog.jobs.progress import scale_progress
 from kinlog.jobs.service import JobContext
 from kinlog.pdf.blocks import Block
 from kinlog.pdf.exhibits import ConvertedFile
 from kinlog.pdf.renderer import create_work_directory
 from kinlog.reports.citations import CitationIndex, SourceFile, build_exhibit_blocks, convert_exhibit_files
-from kinlog.reports.documents import Document, insert_month_headings, scale_progress, write_document
+from kinlog.reports.documents import Document, insert_month_headings, write_document
 from kinlog.reports.formatting import DateFormatter
 from kinlog.reports.incident_blocks import IncidentBlockBuilder
 from kinlog.reports.incident_queries import IncidentEntry
@@ -31,10 +31,10 @@ def write_report(context: JobContext, workspace_id: UUID, request: ReportRequest
     exhibit_files = list_exhibit_files(request, sources)
     converted_progress = CONVERTED_PROGRESS if exhibit_files else 0
     with create_work_directory(context.output_path.parent) as work_directory:
-        report_conversion = scale_progress(context.report_progress, 0, converted_progress)
+        report_conversion = scale_progress(context, 0, converted_progress).report_progress
         converted_files = convert_exhibit_files(runtime.storage, exhibit_files, work_directory, report_conversion)
         document = build_report(request, sources, converted_files)
-        context = replace(context, report_progress=scale_progress(context.report_progress, converted_progress, 1))
+        context = scale_progress(context, converted_progress, 1)
         return write_document(context, workspace_id, request, document, work_directory)
 
 

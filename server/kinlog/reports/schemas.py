@@ -9,8 +9,8 @@ from kinlog.models.reports import ReportKind
 
 MAX_FILTER_ID_COUNT = 500
 
-# A BCP 47 language tag.
-LocaleName = Annotated[str, StringConstraints(pattern="^[A-Za-z]{2,8}([-_][A-Za-z0-9]{1,8})*$", max_length=100)]
+# A BCP 47 language tag, or an Apple locale identifier such as "en-US@rg=gbzzzz".
+LocaleName = Annotated[str, StringConstraints(pattern="^[!-~]+$", max_length=200)]
 FilterIds = Annotated[list[UUID], Field(max_length=MAX_FILTER_ID_COUNT)]
 
 
@@ -49,6 +49,10 @@ class ReportRequest(PdfRequest):
     def lists_attachments(self) -> bool:
         """An exhibit needs an entry that cites it."""
         return self.include_attachments or self.include_exhibits
+
+    @property
+    def shows_coordinates(self) -> bool:
+        return self.include_locations and self.include_coordinates
 
 
 class TranscriptRequest(PdfRequest):

@@ -13,6 +13,7 @@ from kinlog.reports.incident_queries import IncidentEntry, load_incident_entries
 from kinlog.reports.initials import NameRedactor
 from kinlog.reports.message_queries import MessageEntry, list_requested_types, load_message_entries
 from kinlog.reports.periods import Period
+from kinlog.reports.redaction import Redactor
 from kinlog.reports.schemas import ReportRequest
 from kinlog.schedule.service import ScheduleSummary, summarize_schedule
 from kinlog.sync.snapshots import load_current_names
@@ -26,7 +27,7 @@ class ReportSources:
     conversations: list[Conversation]
     messages: list[MessageEntry]
     schedule: ScheduleSummary | None
-    redactor: NameRedactor
+    redactor: Redactor
 
 
 def load_sources(session: Session, workspace_id: UUID, request: ReportRequest, current_time: datetime) -> ReportSources:
@@ -38,6 +39,11 @@ def load_sources(session: Session, workspace_id: UUID, request: ReportRequest, c
     # System events always print, so that a parent who was blocked does not look silent.
     message_types = [*list_requested_types(request), MessageType.SYSTEM]
     parent_names = [member.display_name for conversation in conversations for member in conversation.members]
+    name_redactor = (
+        load_name_redactor(session, workspace_id, [author.display_name, *parent_names])
+        if request.use_child_initials
+        else NameRedactor()
+    )
     return ReportSources(
         author_name=author.display_name,
         names_by_id=load_current_names(session, workspace_id),
@@ -50,11 +56,7 @@ def load_sources(session: Session, workspace_id: UUID, request: ReportRequest, c
             if entry.message.type in message_types
         ],
         schedule=load_schedule(session, workspace_id, request, current_time),
-        redactor=(
-            load_name_redactor(session, workspace_id, incidents, [author.display_name, *parent_names])
-            if request.use_child_initials
-            else NameRedactor()
-        ),
+        redactor=Redactor(name_redactor, request.shows_coordinates),
     )
 
 

@@ -15,10 +15,10 @@ from kinlog.pdf.renderer import create_work_directory
 from kinlog.reports.citations import CitationIndex
 from kinlog.reports.documents import VERIFICATION_EXPLANATION, Document, insert_month_headings, write_document
 from kinlog.reports.formatting import DateFormatter
-from kinlog.reports.initials import NameRedactor
 from kinlog.reports.message_blocks import MESSAGE_EXPLANATIONS, MessageBlockBuilder
 from kinlog.reports.message_queries import count_numbered_entries, load_message_entries
 from kinlog.reports.periods import Period
+from kinlog.reports.redaction import Redactor
 from kinlog.reports.schemas import TranscriptRequest
 
 EXPLANATIONS = [
@@ -40,7 +40,7 @@ def write_transcript(context: JobContext, workspace_id: UUID, request: Transcrip
 
 def build_transcript(session: Session, conversation: Conversation, request: TranscriptRequest) -> Document:
     dates = DateFormatter(request)
-    redactor = NameRedactor()
+    redactor = Redactor()
     builder = MessageBlockBuilder([conversation], dates, redactor, CitationIndex(dates, redactor, converted_files={}))
     entries = load_message_entries(session, conversation, Period.from_request(request))
     numbers = []

@@ -1,10 +1,12 @@
 import errno
+from dataclasses import replace
 from datetime import timedelta
 from uuid import UUID
 
 import pytest
 
-from kinlog.jobs.service import HEARTBEAT_TIMEOUT, MAX_ATTEMPT_COUNT, claim_job, run_file_job
+from dev.job_queue import InProcessJobQueue
+from kinlog.jobs.service import CLAIM_TIMEOUT, HEARTBEAT_TIMEOUT, MAX_ATTEMPT_COUNT, claim_job, run_file_job
 from kinlog.models.reports import Report
 from kinlog.reports.tasks import requeue_stalled_reports
 from tests.reports.builders import get_report, request_report
@@ -86,6 +88,16 @@ def test_job_of_a_crashed_worker_is_requeued(owner_client, runtime, job_id, run_
 
     requeue_after_timeout(runtime)
     run_pending_jobs()
+
+    assert get_report(owner_client, job_id)["state"] == "done"
+
+
+def test_job_whose_queue_message_was_lost_is_requeued(owner_client, runtime, job_id):
+    restarted_runtime = replace(runtime, job_queue=InProcessJobQueue())
+
+    runtime.clock.advance_time(CLAIM_TIMEOUT + timedelta(seconds=1))
+    requeue_stalled_reports(restarted_runtime)
+    restarted_runtime.job_queue.run_pending_jobs(restarted_runtime)
 
     assert get_report(owner_client, job_id)["state"] == "done"
 

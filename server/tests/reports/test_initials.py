@@ -48,6 +48,12 @@ def test_first_name_of_two_children_is_attributed_to_neither():
     assert redactor.redact_text("Maria Luisa and Maria left") == "M.L. and M. left"
 
 
+def test_parent_is_not_mistaken_for_a_child_with_the_same_name():
+    redactor = NameRedactor([["Daniel Reyes Jr"]], adult_names=["Daniel Reyes"])
+
+    assert redactor.redact_text("Daniel Reyes hit Daniel Jr, then Daniel left") == "D.R. hit D.R.J., then D. left"
+
+
 @given(st.text(min_size=1, max_size=30))
 def test_any_name_leaves_text_without_letters_unchanged(name):
     assert NameRedactor([[name]]).redact_text("17:30 (+5) ...") == "17:30 (+5) ..."

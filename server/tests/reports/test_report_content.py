@@ -139,7 +139,12 @@ def test_edit_shows_its_own_receipt_date(owner_client, runtime, generate_report)
 
 @pytest.mark.parametrize(
     ("locale", "expected_width", "expected_time"),
-    [("es-Latn-US", 612, "March 10, 2026, 5:40 PM"), ("en-GB", 595, "10 March 2026, 17:40"), ("zz", 595, "17:40")],
+    [
+        ("es-Latn-US", 612, "March 10, 2026, 5:40 PM"),
+        ("en-GB", 595, "10 March 2026, 17:40"),
+        ("en-US@rg=gbzzzz", 595, "10 March 2026, 17:40"),
+        ("zz", 595, "17:40"),
+    ],
 )
 def test_locale_selects_paper_and_date_format(owner_client, generate_report, locale, expected_width, expected_time):
     create_incident(owner_client, occurredAt="2026-03-10T17:40Z")

@@ -1,6 +1,14 @@
 import pytest
 
-from tests.sync.builders import create_attachment, create_document, create_incident, create_record, update_record
+from tests.reports.builders import build_period
+from tests.sync.builders import (
+    create_attachment,
+    create_document,
+    create_event,
+    create_incident,
+    create_record,
+    update_record,
+)
 
 POSITION_FIELDS = {"location": "Library 40.71280, -74.00600", "lat": 40.7128, "lng": -74.006}
 
@@ -27,6 +35,30 @@ def test_coordinates_of_an_earlier_version_are_omitted(owner_client, generate_re
     update_record(owner_client, "incident", incident["id"], location="School", lat=None, lng=None)
 
     assert "Location Library [coordinates not shown]" in generate_report().text
+
+
+def test_coordinates_are_omitted_from_file_names(owner_client, generate_report):
+    create_attachment(owner_client, create_incident(owner_client)["id"], fileName="GPS_40.71280_-74.00600.jpg")
+
+    assert "GPS_[coordinates not shown].jpg" in generate_report().text
+
+
+def test_coordinates_are_omitted_from_event_titles(owner_client, generate_report):
+    create_event(owner_client, type="handover", title="At 40.71280, -74.00600")
+
+    assert "At [coordinates not shown]" in generate_report(includeSchedule=True).text
+
+
+def test_coordinates_are_omitted_from_messages(owner_client, conversation_id, store_message, generate_report):
+    store_message(conversation_id, owner_client, "Meet at 40.71280, -74.00600")
+
+    assert "Meet at [coordinates not shown]" in generate_report(includeMessages=True).text
+
+
+def test_transcript_keeps_coordinates(owner_client, conversation_id, store_message, generate_transcript):
+    store_message(conversation_id, owner_client, "Meet at 40.71280, -74.00600")
+
+    assert "Meet at 40.71280, -74.00600" in generate_transcript().text
 
 
 def test_coordinates_print_once_after_opting_in(owner_client, generate_report):
@@ -76,8 +108,9 @@ def test_initials_replace_the_name_everywhere(owner_client, conversation_id, sto
 
 def test_initials_replace_the_former_name_of_a_renamed_child(owner_client, generate_report):
     child_id = create_record(owner_client, "child", name="Livvy")["id"]
-    incident = create_incident(owner_client, childIds=[child_id], notes="Livvy was upset")
-    update_record(owner_client, "incident", incident["id"], severity=1)
+    unreported_incident = create_incident(owner_client, childIds=[child_id], occurredAt="2025-01-01T12:00Z")
+    update_record(owner_client, "incident", unreported_incident["id"], severity=1)
+    create_incident(owner_client, notes="Livvy was upset")
     update_record(owner_client, "child", child_id, name="Olivia")
 
-    assert "Livvy" not in generate_report(useChildInitials=True).text
+    assert "O. was upset" in generate_report(useChildInitials=True, **build_period("2026-01-01", None)).text

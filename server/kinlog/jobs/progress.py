@@ -4,7 +4,7 @@ from typing import TypeVar
 
 from kinlog.jobs.service import JobContext
 
-MAX_REPORT_COUNT = 100
+MAX_UPDATE_COUNT = 100
 
 Item = TypeVar("Item")
 
@@ -15,8 +15,8 @@ def scale_progress(context: JobContext, start: float, end: float) -> JobContext:
 
 
 def iterate_with_progress(context: JobContext, items: Sequence[Item]) -> Iterator[Item]:
-    report_interval = len(items) // MAX_REPORT_COUNT + 1
+    update_interval = len(items) // MAX_UPDATE_COUNT + 1
     for index, item in enumerate(items):
-        if index % report_interval == 0:
+        if index % update_interval == 0:
             context.report_progress(index / len(items))
         yield item
