@@ -4,6 +4,7 @@ That also finds a position in a damaged or mislabeled file, in the video of a mo
 and in a photo inside a PDF.
 """
 
+import base64
 import io
 import re
 import struct
@@ -37,15 +38,18 @@ GPS_COORDINATE_TAGS = (2, 4)
 PNG_SIGNATURE = b"\x89PNG"
 PNG_TEXT_CHUNK_PATTERN = re.compile(rb"(?:tEXt|zTXt|iTXt)(?:Raw profile type \w+|XML:com\.adobe\.xmp)[\x00\x01]+")
 ZIP_SIGNATURE = b"PK\x03\x04"
+PDF_SIGNATURE = b"%PDF-"
+MAX_PDF_SIGNATURE_OFFSET = 1024
 
 # These bound the time and memory that a malformed file can take.
 MAX_BLOCK_COUNT = 1000
 MAX_BLOCK_BYTES = 256 * 1024
+MAX_DECODED_BYTES = 4 * MAX_FILE_SIZE_BYTES
 MAX_IFD_ENTRY_COUNT = 256
 
 
 def has_gps_position(content: bytes) -> bool:
-    return has_gps_signature(content) or has_gps_signature(read_encoded_metadata(content))
+    return has_gps_signature(content) or any(map(has_gps_signature, iterate_decoded_blocks(content)))
 
 
 def has_gps_signature(content: bytes) -> bool:
@@ -75,20 +79,22 @@ def read_ifd(exif: memoryview, byte_order: str, offset: int) -> dict[int, int]:
     return {tag: value_offset for tag, _type, _count, value_offset in struct.iter_unpack(f"{byte_order}HHII", entries)}
 
 
-def read_encoded_metadata(content: bytes) -> bytes:
-    """Return the metadata that a PNG or a ZIP-based document, such as DOCX, holds in compressed form."""
+def iterate_decoded_blocks(content: bytes) -> Iterator[bytes]:
+    """Yield what a PNG, a PDF or a ZIP-based document, such as DOCX, holds in compressed form."""
     if content.startswith(PNG_SIGNATURE):
         blocks = iterate_png_text_chunks(content)
     elif content.startswith(ZIP_SIGNATURE):
-        blocks = iterate_zip_entry_headers(content)
+        blocks = iterate_zip_entries(content)
+    elif PDF_SIGNATURE in content[:MAX_PDF_SIGNATURE_OFFSET]:
+        blocks = iterate_pdf_stream_headers(content)
     else:
-        return b""
-    metadata = bytearray()
+        return
+    decoded_bytes = 0
     for block in islice(blocks, MAX_BLOCK_COUNT):
-        metadata += block
-        if len(metadata) > MAX_FILE_SIZE_BYTES:
-            break
-    return bytes(metadata)
+        yield block
+        decoded_bytes += len(block)
+        if decoded_bytes > MAX_DECODED_BYTES:
+            return
 
 
 def iterate_png_text_chunks(content: bytes) -> Iterator[bytes]:
@@ -103,10 +109,26 @@ def iterate_png_text_chunks(content: bytes) -> Iterator[bytes]:
         yield text
 
 
-def iterate_zip_entry_headers(content: bytes) -> Iterator[bytes]:
+def iterate_pdf_stream_headers(content: bytes) -> Iterator[bytes]:
+    """Yield the start of each JPEG and XMP stream, without its ASCII85 and Flate encodings."""
+    for pdf_objects in content.split(b"endstream"):
+        dictionary, _, data = pdf_objects.partition(b"stream")
+        if b"/DCTDecode" not in dictionary and b"/XML" not in dictionary:
+            continue
+        data = data[:MAX_BLOCK_BYTES].lstrip()
+        if b"/ASCII85Decode" in dictionary:
+            with suppress(ValueError):
+                data = base64.a85decode(data.partition(b"~>")[0])
+        with suppress(zlib.error):
+            data = zlib.decompressobj().decompress(data, MAX_BLOCK_BYTES)
+        yield data
+
+
+def iterate_zip_entries(content: bytes) -> Iterator[bytes]:
     # RuntimeError is an encrypted entry or an unsupported ZIP feature.
     with suppress(BadZipFile, EOFError, RuntimeError, ValueError, zlib.error), ZipFile(io.BytesIO(content)) as zip_file:
         for entry_info in zip_file.infolist():
             if entry_info.compress_type == ZIP_DEFLATED:
                 with zip_file.open(entry_info) as entry:
-                    yield entry.read(MAX_BLOCK_BYTES)
+                    # A video's metadata can be at its end.
+                    yield entry.read(MAX_FILE_SIZE_BYTES)

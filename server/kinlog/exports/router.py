@@ -63,7 +63,7 @@ def create_report_bundle(
 ) -> ExportResponse:
     runtime.rate_limiter.enforce_limit(session, BUNDLES_PER_USER, user.id, current_time)
     report = service.get_finished_report(session, user.workspace_id, id)
-    export = service.create_bundle(session, report, body, current_time)
+    export = service.get_or_create_bundle(session, report, body, current_time)
     session.commit()
     runtime.job_queue.enqueue_task(GENERATE_EXPORT_TASK, export.id)
     return ExportResponse.model_validate(export)

@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from kinlog.adapters.storage import FileStorage
@@ -32,10 +32,18 @@ def create_full_export(session: Session, workspace_id: UUID, request: ExportRequ
     return export
 
 
-def create_bundle(session: Session, report: Report, request: BundleRequest, current_time: datetime) -> Export:
+def get_or_create_bundle(session: Session, report: Report, request: BundleRequest, current_time: datetime) -> Export:
+    """A repeated request resumes the earlier job, unless that failed or expired."""
     uncited_ids = request.included_gps_file_ids - {cited_file.id for cited_file in list_cited_files(report)}
     if uncited_ids:
         raise NotFoundError(f"file_id={min(uncited_ids)} not found in report_id={report.id}")
+    for export in session.scalars(
+        select(Export)
+        .filter_by(workspace_id=report.workspace_id, report_id=report.id)
+        .where(Export.state != JobState.FAILED, Export.expires_at > current_time)
+    ):
+        if BundleRequest.model_validate(export.request) == request:
+            return export
     export = Export(
         workspace_id=report.workspace_id,
         report_id=report.id,
@@ -72,15 +80,16 @@ def list_full_exports(session: Session, workspace_id: UUID, current_time: dateti
 
 
 def delete_old_exports(session: Session, storage: FileStorage, current_time: datetime) -> None:
-    """Delete expired exports, and finished ones beyond the newest MAX_STORED_EXPORT_COUNT."""
+    """Delete expired exports, bundles of deleted reports, and all but the newest MAX_STORED_EXPORT_COUNT."""
     recency_rank = func.row_number().over(
         partition_by=[Export.workspace_id, Export.report_id.is_(None)], order_by=Export.created_at.desc()
     )
     ranked = select(Export.id, recency_rank.label("recency_rank")).filter_by(state=JobState.DONE).subquery()
     superseded_ids = select(ranked.c.id).where(ranked.c.recency_rank > MAX_STORED_EXPORT_COUNT)
+    is_report_deleted = Export.report_id.is_not(None) & ~exists().where(Report.id == Export.report_id)
     old_exports = session.scalars(
         select(Export)
-        .where(or_(Export.expires_at <= current_time, Export.id.in_(superseded_ids)))
+        .where(or_(Export.expires_at <= current_time, is_report_deleted, Export.id.in_(superseded_ids)))
         .with_for_update(skip_locked=True)
     ).all()
     for export in old_exports:

@@ -62,7 +62,7 @@ class TableBlock:
     column_widths: list[float]
     # Right-aligns every column except the first.
     is_numeric: bool = False
-    total_row: list[str] = field(default_factory=list)
+    bold_row_indexes: list[int] = field(default_factory=list)
 
 
 @dataclass(frozen=True)
@@ -102,9 +102,14 @@ class SystemEventBlock:
 
 
 @dataclass(frozen=True)
-class ExhibitIndexBlock:
-    # The title and the citing entries of each exhibit, from exhibit 1.
+class IndexBlock:
+    """A table that gets a last column of page numbers."""
+
+    caption: str
+    column_titles: list[str]
+    # The first cell of a row is its anchor: the title of a HeadingBlock, or the name of an exhibit.
     rows: list[list[str]]
+    column_widths: list[float]
 
 
 @dataclass(frozen=True)
@@ -117,6 +122,7 @@ class ExhibitPageBlock:
     source_name: str
     source_page_number: int
     is_first_page: bool
+    warning: str | None = None
 
 
 Block = (
@@ -128,7 +134,7 @@ Block = (
     | IncidentBlock
     | MessageBlock
     | SystemEventBlock
-    | ExhibitIndexBlock
+    | IndexBlock
     | ExhibitPageBlock
 )
 

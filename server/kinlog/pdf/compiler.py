@@ -8,6 +8,8 @@ from pathlib import Path
 
 import typst
 
+from kinlog.pdf.processes import exit_on_full_disk
+
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
 
 
@@ -18,7 +20,11 @@ def compile_template(template_path: Path, data_name: str, output_path: Path, is_
         font_paths=typst.Fonts(include_system_fonts=False, include_embedded_fonts=False, font_paths=[FONT_DIRECTORY]),
         sys_inputs={"data_name": data_name},
     )
-    compiler.compile(output=output_path, format="pdf", pdf_tags=is_tagged)
+    content = compiler.compile(format="png" if output_path.suffix == ".png" else "pdf", pdf_tags=is_tagged)
+    if not isinstance(content, bytes):
+        raise ValueError(f"template_path={template_path} has more pages than one PNG holds")
+    # Typst's own write error has no errno.
+    output_path.write_bytes(content)
 
 
 if __name__ == "__main__":
@@ -27,4 +33,5 @@ if __name__ == "__main__":
     parser.add_argument("data_name")
     parser.add_argument("output_path", type=Path)
     parser.add_argument("--tagged", dest="is_tagged", action="store_true")
-    compile_template(**vars(parser.parse_args()))
+    with exit_on_full_disk():
+        compile_template(**vars(parser.parse_args()))

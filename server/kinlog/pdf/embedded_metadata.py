@@ -6,8 +6,9 @@ from pypdf.generic import ArrayObject, DictionaryObject, NameObject, PdfObject, 
 JPEG_FILTER = NameObject("/DCTDecode")
 JPEG_MARKER_LENGTH = 2
 START_OF_SCAN_MARKER = b"\xff\xda"
-# APP1 holds EXIF and XMP; APP13 holds IPTC.
-METADATA_MARKERS = {b"\xff\xe1", b"\xff\xed"}
+END_OF_IMAGE_MARKER = b"\xff\xd9"
+# APP1 (EXIF and XMP), APP11 (C2PA), APP13 (IPTC) and COM.
+METADATA_MARKERS = {b"\xff\xe1", b"\xff\xeb", b"\xff\xed", b"\xff\xfe"}
 
 
 def remove_embedded_metadata(page: PageObject) -> None:
@@ -48,4 +49,6 @@ def remove_jpeg_metadata(jpeg_data: bytes) -> bytes:
         if marker not in METADATA_MARKERS:
             segments.append(jpeg_data[offset:end_offset])
         offset = end_offset
-    return b"".join(segments) + jpeg_data[offset:]
+    # A motion photo appends a video, which has its own position.
+    scan_data, end_marker, _trailer = jpeg_data[offset:].partition(END_OF_IMAGE_MARKER)
+    return b"".join([*segments, scan_data, end_marker])

@@ -30,6 +30,12 @@ def decode_image(source_path: Path) -> Image.Image:
         return convert_to_srgb(ImageOps.exif_transpose(source_image))
 
 
+def has_several_frames(source_path: Path) -> bool:
+    with Image.open(source_path, formats=IMAGE_FORMATS) as image:
+        # In MPO, a camera's JPEG, the other frames are previews or HDR data.
+        return image.format != "MPO" and getattr(image, "is_animated", False)
+
+
 def write_image_pages(image: Image.Image, output_stem: Path) -> list[Path]:
     page_paths = []
     for index, page_image in enumerate(split_into_pages(image)):

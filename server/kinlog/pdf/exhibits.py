@@ -11,13 +11,14 @@ import filetype
 from PIL import Image
 
 from kinlog.pdf import flattening
-from kinlog.pdf.exhibit_images import decode_image, write_image_pages
+from kinlog.pdf.exhibit_images import decode_image, has_several_frames, write_image_pages
 from kinlog.pdf.processes import run_module
 
 UNREADABLE_WARNING = "Not appended: the file is damaged or could not be read."
 PASSWORD_WARNING = "Not appended: the file is password-protected."
 UNPRINTABLE_WARNING = "Not appended: only photos and PDFs can be printed."
 ANNOTATIONS_WARNING = "The original has comments or markings that the exhibit does not show."
+FRAMES_WARNING = "The original has several frames or pages, and the exhibit shows only the first."
 # What Pillow and its plugins raise for a malformed file.
 IMAGE_DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, Image.DecompressionBombError)
 
@@ -54,9 +55,10 @@ def convert_file(source_path: Path, declared_mime: str, work_directory: Path) ->
 def convert_image(source_path: Path, output_stem: Path) -> ConvertedFile:
     try:
         image = decode_image(source_path)
+        warning = FRAMES_WARNING if has_several_frames(source_path) else None
     except IMAGE_DECODING_ERRORS:
         return ConvertedFile(warning=UNREADABLE_WARNING)
-    return ConvertedFile([ExhibitPage(path) for path in write_image_pages(image, output_stem)])
+    return ConvertedFile([ExhibitPage(path) for path in write_image_pages(image, output_stem)], warning)
 
 
 def convert_pdf(source_path: Path, output_path: Path) -> ConvertedFile:
@@ -66,5 +68,5 @@ def convert_pdf(source_path: Path, output_path: Path) -> ConvertedFile:
         return ConvertedFile(warning=UNREADABLE_WARNING)
     if result.is_password_protected:
         return ConvertedFile(warning=PASSWORD_WARNING)
-    pages = [ExhibitPage(output_path, index + 1) for index in range(result.page_count)]
+    pages = [ExhibitPage(output_path.with_name(name), page_number) for name, page_number in result.pages]
     return ConvertedFile(pages, ANNOTATIONS_WARNING if result.omitted_annotation_count else None)

@@ -6,7 +6,7 @@ Prints a `FlatteningResult` as JSON. OUTPUT_PATH must be in the work directory.
 
 import json
 import sys
-from dataclasses import asdict, dataclass
+from dataclasses import asdict, dataclass, field
 from pathlib import Path
 from typing import Any
 
@@ -23,8 +23,10 @@ from pypdf.generic import (
 
 from kinlog.pdf.compiler import compile_template
 from kinlog.pdf.embedded_metadata import remove_embedded_metadata
+from kinlog.pdf.processes import exit_on_full_disk
 
 CONTENTLESS_ANNOTATION_TYPES = {"/Link", "/Popup"}
+NON_MARKUP_ANNOTATION_TYPES = {*CONTENTLESS_ANNOTATION_TYPES, "/Widget"}
 TEXT_FIELD_TYPES = {"/Tx", "/Ch"}
 IDENTITY_MATRIX = (1, 0, 0, 1, 0, 0)
 
@@ -32,7 +34,8 @@ IDENTITY_MATRIX = (1, 0, 0, 1, 0, 0)
 @dataclass(frozen=True)
 class FlatteningResult:
     is_password_protected: bool = False
-    page_count: int = 0
+    # The name of a file in the work directory, and a page number in that file.
+    pages: list[tuple[str, int]] = field(default_factory=list)
     omitted_annotation_count: int = 0
 
 
@@ -42,15 +45,42 @@ def flatten_pdf(source_path: Path, output_path: Path) -> FlatteningResult:
         return FlatteningResult(is_password_protected=True)
     writer = PdfWriter(clone_from=reader)
     omitted_annotation_count = 0
-    for page in writer.pages:
+    pages = []
+    for page_number, page in enumerate(writer.pages, start=1):
+        is_marked_up = has_markup(page)
         generate_field_appearances(writer, page)
         omitted_annotation_count += flatten_annotations(page)
         remove_embedded_metadata(page)
+        if is_marked_up:
+            # Text that the author blacked out could otherwise be copied from under the marking.
+            image_path = output_path.with_suffix(f".{page_number}.png")
+            rasterize_page(page, image_path)
+            pages.append((image_path.name, 1))
+        else:
+            pages.append((output_path.name, page_number))
     writer.pdf_header = "%PDF-1.7"
     writer.write(output_path)
     # A file that Typst rejects must fail here, not in the compile of the report.
-    compile_template(output_path.with_name("exhibit-check.typ"), output_path.name, output_path.with_suffix(".check"))
-    return FlatteningResult(page_count=len(writer.pages), omitted_annotation_count=omitted_annotation_count)
+    render_first_page(output_path, output_path.with_suffix(".check.pdf"))
+    return FlatteningResult(pages=pages, omitted_annotation_count=omitted_annotation_count)
+
+
+def has_markup(page: PageObject) -> bool:
+    annotation_types = {annotation.get_object().get("/Subtype") for annotation in page.annotations or []}
+    return bool(annotation_types - NON_MARKUP_ANNOTATION_TYPES)
+
+
+def rasterize_page(page: PageObject, image_path: Path) -> None:
+    pdf_path = image_path.with_suffix(".pdf")
+    writer = PdfWriter()
+    writer.add_page(page)
+    writer.write(pdf_path)
+    render_first_page(pdf_path, image_path)
+    pdf_path.unlink()
+
+
+def render_first_page(pdf_path: Path, output_path: Path) -> None:
+    compile_template(pdf_path.with_name("first-page.typ"), pdf_path.name, output_path)
 
 
 def generate_field_appearances(writer: PdfWriter, page: PageObject) -> None:
@@ -60,7 +90,9 @@ def generate_field_appearances(writer: PdfWriter, page: PageObject) -> None:
         return
     fields = writer.get_fields() or {}
     values = {
-        name: field.value for name, field in fields.items() if field.field_type in TEXT_FIELD_TYPES and field.value
+        name: form_field.value
+        for name, form_field in fields.items()
+        if form_field.field_type in TEXT_FIELD_TYPES and form_field.value
     }
     writer.update_page_form_field_values(page, values)
 
@@ -127,4 +159,5 @@ def compute_placement(appearance: dict[str, Any], target: RectangleObject) -> Tr
 
 
 if __name__ == "__main__":
-    print(json.dumps(asdict(flatten_pdf(Path(sys.argv[1]), Path(sys.argv[2])))))
+    with exit_on_full_disk():
+        print(json.dumps(asdict(flatten_pdf(Path(sys.argv[1]), Path(sys.argv[2])))))

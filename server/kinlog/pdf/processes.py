@@ -1,8 +1,10 @@
+import errno
 import os
 import subprocess
 import sys
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from pathlib import Path
 from types import ModuleType
 from typing import TypeVar
@@ -20,14 +22,28 @@ def run_module(module: ModuleType, *arguments: str | Path) -> str:
 
     Celery's workers are daemonic, so they cannot use `multiprocessing`.
     """
-    return subprocess.run(
+    process = subprocess.run(
         [sys.executable, "-m", module.__name__, *arguments],
         cwd=PACKAGE_PARENT_DIRECTORY,
         capture_output=True,
         text=True,
-        check=True,
         timeout=PROCESS_TIMEOUT_SECONDS,
-    ).stdout
+    )
+    if process.returncode == errno.ENOSPC:
+        raise OSError(errno.ENOSPC, f"module={module.__name__} ran out of disk space")
+    process.check_returncode()
+    return process.stdout
+
+
+@contextmanager
+def exit_on_full_disk() -> Iterator[None]:
+    """In a child process, lets `run_module` tell a full disk from an invalid input file."""
+    try:
+        yield
+    except OSError as error:
+        if error.errno == errno.ENOSPC:
+            sys.exit(errno.ENOSPC)
+        raise
 
 
 def map_concurrently(

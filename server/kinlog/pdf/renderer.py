@@ -9,9 +9,9 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from kinlog.pdf import compiler
-from kinlog.pdf.blocks import Block, ExhibitPageBlock, HeadingBlock, PageSetup
+from kinlog.pdf.blocks import Block, ExhibitPageBlock, HeadingBlock, IndexBlock, PageSetup
 from kinlog.pdf.glyphs import make_printable
-from kinlog.pdf.merging import count_pages, merge_parts
+from kinlog.pdf.merging import merge_parts, read_pagination
 from kinlog.pdf.processes import map_concurrently, run_module
 
 TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
@@ -26,7 +26,10 @@ EXHIBIT_PAGE_WEIGHT = 6_000
 def create_work_directory(parent_directory: Path) -> Iterator[Path]:
     """Yield a temporary directory that holds the templates."""
     with TemporaryDirectory(dir=parent_directory) as directory_name:
-        yield shutil.copytree(TEMPLATE_DIRECTORY, Path(directory_name).resolve() / "typst")
+        # shutil.copytree would hide the errno of a full disk.
+        for template_path in TEMPLATE_DIRECTORY.iterdir():
+            shutil.copy(template_path, directory_name)
+        yield Path(directory_name).resolve()
 
 
 def render_pdf(
@@ -38,32 +41,56 @@ def render_pdf(
 ) -> int:
     """Write the PDF to `output_path` and return its page count."""
     parts = split_into_parts(blocks)
+    is_whole = len(parts) == 1
 
-    def compile_part(index: int) -> Path:
-        data = {"setup": page_setup, "blocks": parts[index], "is_first_part": index == 0, "is_whole": len(parts) == 1}
-        return compile_data(work_directory / "document.typ", f"part-{index}", data, is_tagged=len(parts) == 1)
+    def compile_part(index: int, page_numbers_by_anchor: dict[str, int]) -> Path:
+        data = {
+            "setup": page_setup,
+            "blocks": parts[index],
+            "is_first_part": index == 0,
+            "is_whole": is_whole,
+            "page_numbers_by_anchor": page_numbers_by_anchor,
+        }
+        return compile_data(work_directory / "document.typ", f"part-{index}", data, is_tagged=is_whole)
 
-    part_paths = map_concurrently(compile_part, range(len(parts)), report_progress)
-    page_count = sum(count_pages(part_path) for part_path in part_paths)
-    if len(parts) == 1:
+    part_paths = map_concurrently(lambda index: compile_part(index, {}), range(len(parts)), report_progress)
+    pagination = read_pagination(part_paths)
+    if is_whole:
         part_paths[0].replace(output_path)
-    else:
-        data = {"paper": page_setup.paper, "page_count": page_count}
-        page_numbers_path = compile_data(work_directory / "page-numbers.typ", "page-numbers", data, is_tagged=False)
-        merge_parts(part_paths, page_numbers_path, output_path)
-    return page_count
+        return pagination.page_count
+
+    # The page column of an index has a fixed width, so filling it in changes no page number.
+    for index, part in enumerate(parts):
+        if isinstance(part[-1], IndexBlock):
+            compile_part(index, pagination.page_numbers_by_anchor)
+    data = {"paper": page_setup.paper, "page_count": pagination.page_count}
+    page_numbers_path = compile_data(work_directory / "page-numbers.typ", "page-numbers", data, is_tagged=False)
+    merge_parts(part_paths, page_numbers_path, pagination, output_path)
+    return pagination.page_count
 
 
 def split_into_parts(blocks: list[Block]) -> list[list[Block]]:
-    parts: list[list[Block]] = [[]]
+    weights = [EXHIBIT_PAGE_WEIGHT if isinstance(block, ExhibitPageBlock) else len(repr(block)) for block in blocks]
+    if sum(weights) <= MAX_PART_WEIGHT:
+        return [blocks]
+    parts: list[list[Block]] = []
     part_weight = 0
-    for block in blocks:
-        if part_weight >= (MIN_PART_WEIGHT_BEFORE_HEADING if isinstance(block, HeadingBlock) else MAX_PART_WEIGHT):
+    for block, weight in zip(blocks, weights, strict=True):
+        if not parts or is_part_complete(parts[-1], part_weight, block):
             parts.append([])
             part_weight = 0
         parts[-1].append(block)
-        part_weight += EXHIBIT_PAGE_WEIGHT if isinstance(block, ExhibitPageBlock) else len(repr(block))
+        part_weight += weight
     return parts
+
+
+def is_part_complete(part: list[Block], part_weight: int, next_block: Block) -> bool:
+    # A part with an index is compiled twice, so it holds no other section.
+    if isinstance(part[-1], IndexBlock):
+        return True
+    if isinstance(next_block, HeadingBlock):
+        return next_block.starts_page or part_weight >= MIN_PART_WEIGHT_BEFORE_HEADING
+    return part_weight >= MAX_PART_WEIGHT
 
 
 def compile_data(template_path: Path, name: str, data: dict[str, object], *, is_tagged: bool) -> Path:

@@ -8,8 +8,8 @@ from kinlog.adapters.storage import FileStorage
 from kinlog.core.errors import ContentTooLargeError, ErrorCode
 from kinlog.models.attachments import Attachment
 from kinlog.models.conversations import ConversationFile
-from kinlog.pdf.blocks import Block, ExhibitIndexBlock, ExhibitPageBlock, FileCitation, HeadingBlock
-from kinlog.pdf.exhibits import ConvertedFile, ExhibitPage, convert_file
+from kinlog.pdf.blocks import Block, ExhibitPageBlock, FileCitation, HeadingBlock, IndexBlock
+from kinlog.pdf.exhibits import ConvertedFile, convert_file
 from kinlog.pdf.processes import map_concurrently
 from kinlog.reports.cited_files import CitedFile
 from kinlog.reports.formatting import DateFormatter, format_file_size
@@ -23,7 +23,7 @@ MAX_LISTED_ENTRY_COUNT = 12
 NOT_UPLOADED_WARNING = "Not yet uploaded: Kinlog has this file's name and hash, but not the file."
 REMOVED_WARNING = "Removed from the entry in a later version."
 
-SourceFile = Attachment | ConversationFile
+CitableFile = Attachment | ConversationFile
 
 
 @dataclass(frozen=True)
@@ -31,11 +31,11 @@ class Exhibit:
     number: int
     title: str
     sha256: str
-    pages: list[ExhibitPage]
-    entry_numbers: list[int] = field(default_factory=list)
+    content: ConvertedFile
+    entry_numbers: set[int] = field(default_factory=set)
 
     def describe_entries(self) -> str:
-        numbers = ", ".join(map(str, self.entry_numbers[:MAX_LISTED_ENTRY_COUNT]))
+        numbers = ", ".join(map(str, sorted(self.entry_numbers)[:MAX_LISTED_ENTRY_COUNT]))
         unlisted_count = len(self.entry_numbers) - MAX_LISTED_ENTRY_COUNT
         if unlisted_count > 0:
             return f"entries {numbers} and {unlisted_count} more"
@@ -43,13 +43,13 @@ class Exhibit:
 
 
 def convert_exhibit_files(
-    storage: FileStorage, files: Sequence[SourceFile], work_directory: Path, report_progress: Callable[[float], None]
+    storage: FileStorage, files: Sequence[CitableFile], work_directory: Path, report_progress: Callable[[float], None]
 ) -> dict[str, ConvertedFile]:
-    """Convert each uploaded file once. The result is keyed by storage key."""
-    mimes_by_key = {file.storage_key: file.mime for file in files if file.uploaded_at is not None}
+    """The result is keyed by SHA-256, so that a file attached to several entries is one exhibit."""
+    files_by_sha256 = {file.sha256: file for file in files if file.uploaded_at is not None}
     converted_files = map_concurrently(
-        lambda key: convert_file(storage.get_path(key), mimes_by_key[key], work_directory),
-        list(mimes_by_key),
+        lambda file: convert_file(storage.get_path(file.storage_key), file.mime, work_directory),
+        list(files_by_sha256.values()),
         report_progress,
     )
     pages = [page for converted_file in converted_files for page in converted_file.pages]
@@ -57,7 +57,7 @@ def convert_exhibit_files(
     if size_bytes > MAX_EXHIBIT_BYTES or len(pages) > MAX_EXHIBIT_PAGE_COUNT:
         detail = f"exhibits with size_bytes={size_bytes} and page_count={len(pages)} exceed the limit"
         raise ContentTooLargeError(ErrorCode.REPORT_TOO_LARGE, detail)
-    return dict(zip(mimes_by_key, converted_files, strict=True))
+    return dict(zip(files_by_sha256, converted_files, strict=True))
 
 
 @dataclass(frozen=True)
@@ -70,23 +70,25 @@ class CitationIndex:
     exhibits: dict[str, Exhibit] = field(default_factory=dict)
     cited_files: dict[str, CitedFile] = field(default_factory=dict)
 
-    def cite_file(self, file: SourceFile, entry_number: int, document_title: str | None = None) -> FileCitation:
+    def cite_file(self, file: CitableFile, entry_number: int, document_title: str | None = None) -> FileCitation:
         name = self.redactor.redact_label(file.file_name)
         if document_title is not None:
             name = f"{self.redactor.redact_text(document_title)} ({name})"
-        converted_file = self.converted_files.get(file.storage_key, ConvertedFile())
-        exhibit_number = None
-        if converted_file.pages:
-            new_exhibit = Exhibit(len(self.exhibits) + 1, name, file.sha256, converted_file.pages)
-            exhibit = self.exhibits.setdefault(file.storage_key, new_exhibit)
-            exhibit.entry_numbers.append(entry_number)
-            exhibit_number = exhibit.number
-        size = format_file_size(file.size_bytes)
+        details = format_file_size(file.size_bytes)
         if file.uploaded_at is None:
             self._record_file(file, None, entry_number, None)
-            return FileCitation(name, size, file.sha256, warning=NOT_UPLOADED_WARNING)
+            return FileCitation(name, details, file.sha256, warning=NOT_UPLOADED_WARNING)
+        converted_file = self.converted_files.get(file.sha256, ConvertedFile())
+        exhibit_number = None
+        if converted_file.pages:
+            new_exhibit = Exhibit(len(self.exhibits) + 1, name, file.sha256, converted_file)
+            exhibit = self.exhibits.setdefault(file.sha256, new_exhibit)
+            exhibit.entry_numbers.add(entry_number)
+            exhibit_number = exhibit.number
         self._record_file(file, file.storage_key, entry_number, exhibit_number)
-        details = f"{size} · uploaded {self.dates.format_timestamp(file.uploaded_at)}"
+        # A message's file is dated by its message. Its upload time would show when the sender began a draft.
+        if isinstance(file, Attachment):
+            details += f" · uploaded {self.dates.format_timestamp(file.uploaded_at)}"
         return FileCitation(name, details, file.sha256, exhibit_number, converted_file.warning)
 
     def cite_removed_file(self, file: AttachmentSummary, entry_number: int) -> FileCitation:
@@ -97,7 +99,7 @@ class CitationIndex:
 
     def _record_file(
         self,
-        file: SourceFile | AttachmentSummary,
+        file: CitableFile | AttachmentSummary,
         storage_key: str | None,
         entry_number: int,
         exhibit_number: int | None,
@@ -118,22 +120,25 @@ class CitationIndex:
 def build_exhibit_blocks(exhibits: Sequence[Exhibit]) -> list[Block]:
     if not exhibits:
         return []
-    index_rows = [[exhibit.title, exhibit.describe_entries().capitalize()] for exhibit in exhibits]
+    index_rows = [
+        [f"Exhibit {exhibit.number}", exhibit.title, exhibit.describe_entries().capitalize()] for exhibit in exhibits
+    ]
     page_blocks = [
         ExhibitPageBlock(
             exhibit_number=exhibit.number,
             title=exhibit.title,
-            details=f"Cited in {exhibit.describe_entries()} · Sheet {index + 1} of {len(exhibit.pages)}",
+            details=f"Cited in {exhibit.describe_entries()} · Sheet {index + 1} of {len(exhibit.content.pages)}",
             sha256=exhibit.sha256,
             source_name=page.path.name,
             source_page_number=page.page_number,
             is_first_page=index == 0,
+            warning=exhibit.content.warning,
         )
         for exhibit in exhibits
-        for index, page in enumerate(exhibit.pages)
+        for index, page in enumerate(exhibit.content.pages)
     ]
     return [
         HeadingBlock("Index of exhibits", starts_page=True),
-        ExhibitIndexBlock(index_rows),
+        IndexBlock("", ["Exhibit", "File", "Cited in"], index_rows, column_widths=[1.2, 5, 2.4]),
         *page_blocks,
     ]

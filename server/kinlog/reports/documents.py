@@ -1,4 +1,4 @@
-"""What a report and a transcript share: month headings, the page setup and the verification record."""
+"""What a report and a transcript share: month headings, contents, the page setup and the verification record."""
 
 from collections.abc import Iterable
 from dataclasses import dataclass, field
@@ -11,7 +11,7 @@ from kinlog.adapters.storage import compute_file_digest
 from kinlog.jobs.progress import scale_progress
 from kinlog.jobs.service import JobContext
 from kinlog.models.reports import PdfVerification
-from kinlog.pdf.blocks import Block, HeadingBlock, PageSetup, TitleBlock
+from kinlog.pdf.blocks import Block, HeadingBlock, IncidentBlock, IndexBlock, MessageBlock, PageSetup, TitleBlock
 from kinlog.pdf.renderer import render_pdf
 from kinlog.reports.cited_files import CitedFile
 from kinlog.reports.formatting import DateFormatter, get_paper
@@ -23,6 +23,7 @@ VERIFICATION_EXPLANATION = (
 )
 # Merging and storing the file take the rest.
 RENDERED_PROGRESS = 0.9
+MIN_CONTENTS_SECTION_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -31,6 +32,7 @@ class Document:
     blocks: list[Block]
     entry_count: int
     cited_files: list[CitedFile] = field(default_factory=list)
+    author_name: str | None = None
 
 
 def insert_month_headings(
@@ -40,6 +42,26 @@ def insert_month_headings(
     for month, group in groupby(timed_blocks, key=lambda timed_block: dates.format_month(timed_block[0])):
         blocks += [HeadingBlock(month, starts_page=starts_page and not blocks), *(block for _, block in group)]
     return blocks
+
+
+def build_contents_blocks(blocks: Iterable[Block]) -> list[Block]:
+    """`blocks` starts with a heading. A short document gets no table of contents."""
+    entry_numbers_by_title: dict[str, list[int]] = {}
+    for block in blocks:
+        if isinstance(block, HeadingBlock):
+            entry_numbers = entry_numbers_by_title.setdefault(block.title, [])
+        elif isinstance(block, IncidentBlock | MessageBlock):
+            entry_numbers.append(block.number)
+    if len(entry_numbers_by_title) < MIN_CONTENTS_SECTION_COUNT:
+        return []
+    rows = [[title, format_number_range(numbers)] for title, numbers in entry_numbers_by_title.items()]
+    return [IndexBlock("Contents", ["Section", "Entries"], rows, column_widths=[3, 1])]
+
+
+def format_number_range(numbers: list[int]) -> str:
+    if len(numbers) > 1:
+        return f"{numbers[0]} to {numbers[-1]}"
+    return str(numbers[0]) if numbers else ""
 
 
 def write_document(
@@ -53,7 +75,7 @@ def write_document(
     page_setup = PageSetup(
         paper=get_paper(request.locale),
         title=document.title,
-        running_header=dates.format_period(),
+        running_header=" · ".join(filter(None, [document.author_name, dates.format_period()])),
         generated_at=dates.format_timestamp(generated_at),
         verification_url=f"{runtime.settings.public_url.rstrip('/')}/verify/{code}",
     )

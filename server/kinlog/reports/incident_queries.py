@@ -54,6 +54,11 @@ def select_candidates(workspace_id: UUID, request: ReportRequest) -> Select[Inci
     return statement
 
 
+def has_matching_incident(session: Session, workspace_id: UUID, request: ReportRequest) -> bool:
+    with session.scalars(select_candidates(workspace_id, request).execution_options(yield_per=20)) as candidates:
+        return any(map(Period.from_request(request).overlaps_incident, candidates))
+
+
 def list_matching_incidents(session: Session, workspace_id: UUID, request: ReportRequest) -> list[Incident]:
     candidates = session.scalars(select_candidates(workspace_id, request).order_by(Incident.created_at, Incident.id))
     return list(filter(Period.from_request(request).overlaps_incident, candidates))

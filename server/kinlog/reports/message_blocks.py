@@ -18,6 +18,7 @@ SYSTEM_EVENT_DESCRIPTIONS = {
 }
 MESSAGE_EXPLANATIONS = [
     "Messages cannot be edited or deleted. Their times come from Kinlog's server, not from either phone.",
+    "“First read” is when the recipient's app first showed a message. A call is listed with its caller and end time.",
     "Names are self-chosen and Kinlog does not check them. The letter beside a name identifies the sender's account.",
 ]
 

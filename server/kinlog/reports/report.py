@@ -9,8 +9,8 @@ from kinlog.jobs.service import JobContext
 from kinlog.pdf.blocks import Block
 from kinlog.pdf.exhibits import ConvertedFile
 from kinlog.pdf.renderer import create_work_directory
-from kinlog.reports.citations import CitationIndex, SourceFile, build_exhibit_blocks, convert_exhibit_files
-from kinlog.reports.documents import Document, insert_month_headings, write_document
+from kinlog.reports.citations import CitableFile, CitationIndex, build_exhibit_blocks, convert_exhibit_files
+from kinlog.reports.documents import Document, build_contents_blocks, insert_month_headings, write_document
 from kinlog.reports.formatting import DateFormatter
 from kinlog.reports.incident_blocks import IncidentBlockBuilder
 from kinlog.reports.incident_queries import IncidentEntry
@@ -38,8 +38,8 @@ def write_report(context: JobContext, workspace_id: UUID, request: ReportRequest
         return write_document(context, workspace_id, request, document, work_directory)
 
 
-def list_exhibit_files(request: ReportRequest, sources: ReportSources) -> list[SourceFile]:
-    files: list[SourceFile | None] = []
+def list_exhibit_files(request: ReportRequest, sources: ReportSources) -> list[CitableFile]:
+    files: list[CitableFile | None] = []
     if request.include_cited_documents:
         files += [document.attachment for entry in sources.incidents for document in entry.documents]
     if request.include_exhibits:
@@ -64,10 +64,12 @@ def build_report(request: ReportRequest, sources: ReportSources, converted_files
         sources.conversations, dates, sources.redactor, citations, request.lists_attachments
     )
     entry_count = 0
+    entry_numbers_by_incident_id = {}
     timed_blocks: list[tuple[datetime, Block]] = []
     for sort_time, entry in sort_entries(sources, ZoneInfo(request.time_zone)):
         if isinstance(entry, IncidentEntry):
             entry_count += 1
+            entry_numbers_by_incident_id[entry.incident.id] = entry_count
             timed_blocks.append((sort_time, incident_builder.build_block(entry, entry_count)))
         elif entry.message.system_event:
             timed_blocks.append((sort_time, message_builder.build_event_block(entry, entry.message.system_event)))
@@ -76,10 +78,16 @@ def build_report(request: ReportRequest, sources: ReportSources, converted_files
             timed_blocks.append((sort_time, message_builder.build_block(entry, entry_count)))
 
     exhibits = list(citations.exhibits.values())
-    blocks = [
-        *build_summary_blocks(request, sources, message_builder.describe_participants(), len(exhibits)),
-        *(build_schedule_blocks(sources.schedule, sources, dates) if sources.schedule else []),
+    summary_blocks = build_summary_blocks(request, sources, message_builder.describe_participants(), len(exhibits))
+    section_blocks = [
+        *build_schedule_blocks(sources, dates, entry_numbers_by_incident_id),
         *insert_month_headings(timed_blocks, dates, starts_page=True),
         *build_exhibit_blocks(exhibits),
     ]
-    return Document("Incident report", blocks, entry_count, list(citations.cited_files.values()))
+    return Document(
+        title="Incident report",
+        blocks=[*summary_blocks, *build_contents_blocks(section_blocks), *section_blocks],
+        entry_count=entry_count,
+        cited_files=list(citations.cited_files.values()),
+        author_name=sources.redactor.redact_text(sources.author_name),
+    )

@@ -13,7 +13,7 @@ from kinlog.core.settings import Settings
 from kinlog.jobs.service import get_job
 from kinlog.models.conversations import Conversation, MessageType
 from kinlog.models.reports import Report, ReportKind
-from kinlog.reports.incident_queries import list_matching_incidents
+from kinlog.reports.incident_queries import has_matching_incident
 from kinlog.reports.message_queries import has_messages, list_requested_types
 from kinlog.reports.periods import Period
 from kinlog.reports.schemas import PdfRequest, ReportRequest, TranscriptRequest
@@ -70,7 +70,7 @@ def has_matches(
     schedule = load_schedule(session, workspace_id, request, current_time)
     if schedule and (schedule.events or schedule.overnights):
         return True
-    return bool(list_matching_incidents(session, workspace_id, request))
+    return has_matching_incident(session, workspace_id, request)
 
 
 def add_report(

@@ -20,6 +20,7 @@ AUTHORSHIP_EXPLANATION = (
 )
 VERSIONS_EXPLANATION = "An edited entry is followed by its earlier versions, showing what differs from the current one."
 PRECISION_EXPLANATION = "Where the author gave only a day or a month, the entry comes first in that day or month."
+FILTERS_EXPLANATION = "Messages and calls are selected by date only, never by category or child."
 INITIALS_EXPLANATION = "Children's names have been replaced by initials, except inside photos and documents."
 EXHIBITS_EXPLANATION = "Exhibits are copies scaled to fit the page. Each hash is that of the original file."
 
@@ -36,7 +37,7 @@ def build_summary_blocks(
         LabelledValue("Categories", ", ".join(category_names) or "All"),
         LabelledValue("Children", ", ".join(child_names) or "All"),
         *participants,
-        LabelledValue("Contents", ", ".join(list_contents(request, sources, exhibit_count))),
+        LabelledValue("Includes", ", ".join(list_contents(request, sources, exhibit_count))),
         LabelledValue("Left out", "; ".join(list_omissions(request))),
     ]
     return [
@@ -83,6 +84,7 @@ def list_explanations(request: ReportRequest, sources: ReportSources, exhibit_co
             VERSIONS_EXPLANATION: has_edits,
             PRECISION_EXPLANATION: bool(precisions - {TimePrecision.MINUTE}),
             **dict.fromkeys(MESSAGE_EXPLANATIONS, bool(sources.conversations)),
+            FILTERS_EXPLANATION: bool(sources.conversations and (request.category_ids or request.child_ids)),
             INITIALS_EXPLANATION: request.use_child_initials,
             EXHIBITS_EXPLANATION: exhibit_count > 0,
             VERIFICATION_EXPLANATION: True,
@@ -99,13 +101,14 @@ def build_severity_table(sources: ReportSources) -> TableBlock:
     for entry in sources.incidents:
         counts_by_category[entry.current_version.category_name][entry.incident.severity] += 1
     categories = sorted(counts_by_category, key=lambda name: (-counts_by_category[name].total(), name))
+    rows = [build_count_row(sources.redactor.redact_text(name), counts_by_category[name]) for name in categories]
     return TableBlock(
         caption="Incidents by category and severity",
         column_titles=["Category", *(f"{level} {label}" for level, label in SEVERITY_LABELS.items()), "Total"],
-        rows=[build_count_row(sources.redactor.redact_text(name), counts_by_category[name]) for name in categories],
+        rows=[*rows, build_count_row("All incidents", sum(counts_by_category.values(), Counter()))],
         column_widths=[2.4, 1, 1, 1.2, 1, 1, 0.9],
         is_numeric=True,
-        total_row=build_count_row("All incidents", sum(counts_by_category.values(), Counter())),
+        bold_row_indexes=[len(rows)],
     )
 
 

@@ -13,7 +13,13 @@ from kinlog.models.conversations import Conversation
 from kinlog.pdf.blocks import Block, FieldsBlock, LabelledValue, NotesBlock
 from kinlog.pdf.renderer import create_work_directory
 from kinlog.reports.citations import CitationIndex
-from kinlog.reports.documents import VERIFICATION_EXPLANATION, Document, insert_month_headings, write_document
+from kinlog.reports.documents import (
+    VERIFICATION_EXPLANATION,
+    Document,
+    build_contents_blocks,
+    insert_month_headings,
+    write_document,
+)
 from kinlog.reports.formatting import DateFormatter
 from kinlog.reports.message_blocks import MESSAGE_EXPLANATIONS, MessageBlockBuilder
 from kinlog.reports.message_queries import count_numbered_entries, load_message_entries
@@ -54,15 +60,17 @@ def build_transcript(session: Session, conversation: Conversation, request: Tran
 
     fields = [
         *builder.describe_participants(),
-        LabelledValue("Contents", describe_extent(numbers, count_numbered_entries(session, conversation))),
+        LabelledValue("Includes", describe_extent(numbers, count_numbered_entries(session, conversation))),
         LabelledValue("Time zone", request.time_zone),
     ]
     if entries:
         fields.append(LabelledValue("Last chain hash", entries[-1].message.chain_hash, is_monospace=True))
+    section_blocks = insert_month_headings(timed_blocks, dates, starts_page=False)
     blocks = [
         FieldsBlock(fields),
         NotesBlock("How to read this transcript", EXPLANATIONS),
-        *insert_month_headings(timed_blocks, dates, starts_page=False),
+        *build_contents_blocks(section_blocks),
+        *section_blocks,
     ]
     return Document("Conversation transcript", blocks, len(numbers))
 

@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import select
 
+from kinlog.exports.tasks import delete_old_exports
 from kinlog.models.attachments import Attachment
 from tests.exports.builders import encode_gps_image, list_paths, read_all_entries
 from tests.pdf.builders import encode_image
@@ -13,6 +14,7 @@ from tests.sync.builders import (
     create_record,
     delete_record,
     get_category_id,
+    list_stored_files,
 )
 
 
@@ -114,6 +116,20 @@ def test_selected_gps_file_is_included_unchanged(gps_photo, create_report, downl
     assert archive.read("originals/Entry 1 - porch.jpg") == encode_gps_image()
 
 
+def test_repeated_request_resumes_the_same_job(owner_client, incident_id, create_report):
+    path = f"/reports/{create_report()['id']}/bundle"
+    bundle = owner_client.post(path, json={}).json()
+
+    assert owner_client.post(path, json={}).json()["id"] == bundle["id"]
+
+
+def test_bundle_of_another_selection_is_not_reused(gps_photo, create_report, download_bundle):
+    report = create_report()
+    download_bundle(report, includedGpsFileIds=[gps_photo["id"]])
+
+    assert list_paths(download_bundle(report), "originals") == []
+
+
 def test_selecting_an_uncited_file_is_rejected(owner_client, incident_id, create_report):
     report = create_report()
     uncited_photo = create_attachment(owner_client, incident_id)
@@ -145,6 +161,18 @@ def test_file_names_use_initials_when_the_report_does(owner_client, incident_id,
     create_attachment(owner_client, incident_id, encode_gps_image(), fileName="Olivia at home.jpg")
 
     assert b"Olivia" not in read_all_entries(download_bundle(create_report(useChildInitials=True)))
+
+
+def test_cleanup_deletes_the_bundle_of_a_deleted_report(
+    owner_client, incident_id, create_report, download_bundle, runtime, settings
+):
+    report = create_report()
+    download_bundle(report)
+    owner_client.delete(f"/reports/{report['id']}")
+
+    delete_old_exports(runtime)
+
+    assert list_stored_files(settings) == []
 
 
 def test_unfinished_report_has_no_bundle(owner_client, incident_id):

@@ -1,4 +1,6 @@
+import base64
 import io
+import zlib
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import av
@@ -84,6 +86,19 @@ def test_position_in_truncated_photo_is_detected():
 
 def test_position_of_photo_inside_pdf_is_detected():
     assert has_gps_position(b"%PDF-1.7\n<< /Filter /DCTDecode >>\nstream\n" + encode_gps_image())
+
+
+@pytest.mark.parametrize(
+    ("filter_name", "encode"), [(b"/FlateDecode", zlib.compress), (b"/ASCII85Decode", base64.a85encode)]
+)
+def test_position_of_photo_in_an_encoded_pdf_stream_is_detected(filter_name, encode):
+    header = b"%PDF-1.7\n<< /Filter [" + filter_name + b" /DCTDecode] >>\nstream\n"
+
+    assert has_gps_position(header + encode(encode_gps_image()) + b"\nendstream")
+
+
+def test_position_at_the_end_of_a_large_zip_entry_is_detected():
+    assert has_gps_position(encode_docx(bytes(1_000_000) + encode_video("mp4", {"location": ISO_6709_POSITION})))
 
 
 def test_position_of_photo_inside_docx_is_detected():

@@ -31,6 +31,13 @@ class ParsedPdf:
     def bookmark_titles(self):
         return [bookmark.title for bookmark in self.reader.outline]
 
+    def list_link_targets(self, page_index):
+        """Return the index of the page to which each link on a page leads."""
+        destinations = [link.get_object()["/Dest"] for link in self.reader.pages[page_index].annotations]
+        named_destinations = self.reader.named_destinations
+        pages = [named_destinations[value].page if isinstance(value, str) else value[0] for value in destinations]
+        return [self.reader.get_page_number(page.get_object()) for page in pages]
+
 
 def encode_image(image=None, image_format="JPEG", **options):
     buffer = io.BytesIO()

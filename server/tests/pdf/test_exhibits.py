@@ -1,16 +1,19 @@
+from pathlib import Path
+
 import pytest
 from PIL import ExifTags, Image
-from pypdf.annotations import Text
-from pypdf.generic import ArrayObject, DictionaryObject, NameObject
+from pypdf.annotations import Rectangle, Text
+from pypdf.generic import ArrayObject, DictionaryObject, NameObject, RectangleObject
 
 from kinlog.pdf.blocks import ExhibitPageBlock
-from kinlog.pdf.exhibits import ANNOTATIONS_WARNING, convert_file
+from kinlog.pdf.exhibits import ANNOTATIONS_WARNING, FRAMES_WARNING, convert_file, convert_pdf
 from tests.pdf.builders import (
     GPS_AREA_NAME,
     create_pdf_writer,
     encode_encrypted_pdf,
     encode_gps_photo,
     encode_image,
+    encode_pdf,
     serialize_pdf,
 )
 
@@ -91,6 +94,15 @@ def test_scrolling_screenshot_is_split_into_pages(convert_content):
     assert len(convert_content(encode_image(Image.new("RGB", (100, 900)), "PNG")).pages) == 4
 
 
+@pytest.mark.parametrize(
+    ("image_format", "expected_warning"), [("TIFF", FRAMES_WARNING), ("GIF", FRAMES_WARNING), ("MPO", None)]
+)
+def test_frames_after_the_first_are_reported(convert_content, image_format, expected_warning):
+    content = encode_image(image_format=image_format, save_all=True, append_images=[Image.new("RGB", (40, 30))])
+
+    assert convert_content(content).warning == expected_warning
+
+
 def test_image_with_too_many_pixels_is_not_decoded(convert_content):
     assert convert_content(encode_image(Image.new("1", (9000, 9000)), "PNG")).pages == []
 
@@ -99,8 +111,11 @@ def test_photo_metadata_is_not_in_the_pdf(render_exhibit):
     assert GPS_AREA_NAME.encode() not in render_exhibit(encode_gps_photo()).content
 
 
-def test_metadata_of_a_photo_inside_a_document_is_not_in_the_pdf(work_directory, render_blocks, render_exhibit):
-    (work_directory / "photo.jpg").write_bytes(encode_gps_photo())
+@pytest.mark.parametrize(
+    "photo", [encode_gps_photo(), encode_image() + GPS_AREA_NAME.encode()], ids=["EXIF", "motion photo trailer"]
+)
+def test_metadata_of_a_photo_inside_a_document_is_not_in_the_pdf(work_directory, render_blocks, render_exhibit, photo):
+    (work_directory / "photo.jpg").write_bytes(photo)
     document = render_blocks(build_page_block("photo.jpg")).content
     assert GPS_AREA_NAME.encode() in document
 
@@ -130,3 +145,29 @@ def test_comment_that_cannot_be_drawn_is_reported(convert_content):
     writer.add_annotation(0, Text(rect=(10, 10, 30, 30), text="Disputed"))
 
     assert convert_content(serialize_pdf(writer)).warning == ANNOTATIONS_WARNING
+
+
+def test_text_of_a_marked_up_page_cannot_be_copied(render_exhibit):
+    writer = create_pdf_writer("Secret address", "Unmarked page")
+    writer.add_annotation(0, Rectangle(rect=(0, 700, 400, 800), interior_color="000000"))
+
+    text = render_exhibit(serialize_pdf(writer)).text
+
+    assert ["Secret address" in text, "Unmarked page" in text] == [False, True]
+
+
+@pytest.mark.parametrize("size_points", [0, 0.001, 1e9])
+def test_later_page_of_an_absurd_size_does_not_fail_the_report(render_exhibit, size_points):
+    writer = create_pdf_writer("Valid page", "Absurd page")
+    writer.pages[1].mediabox = RectangleObject([0, 0, size_points, 100])
+
+    assert "Valid page" in render_exhibit(serialize_pdf(writer)).text
+
+
+@pytest.mark.skipif(not Path("/dev/full").exists(), reason="/dev/full exists only on Linux")
+def test_full_disk_is_not_reported_as_a_damaged_document(work_directory):
+    (work_directory / "source.pdf").write_bytes(encode_pdf("Order"))
+    (work_directory / "output.pdf").symlink_to("/dev/full")
+
+    with pytest.raises(OSError, match="ran out of disk space"):
+        convert_pdf(work_directory / "source.pdf", work_directory / "output.pdf")

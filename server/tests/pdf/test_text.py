@@ -46,6 +46,7 @@ def test_direction_override_is_shown_and_not_obeyed(render_blocks):
         ("שלום", "Hebrew"),
         ("你好 안녕", "CJK"),
         ("नमस्ते", "Devanagari"),
+        ("ሰላም", "Ethiopic"),
     ],
 )
 def test_script_prints_in_an_embedded_font(render_blocks, body, font_name):

@@ -1,5 +1,5 @@
 import re
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 
 import pytest
 
@@ -155,13 +155,8 @@ def test_locale_selects_paper_and_date_format(owner_client, generate_report, loc
     assert expected_time in pdf.text
 
 
-def test_schedule_section_has_the_outcome_totals(owner_client, generate_report):
-    start_time = datetime(2026, 3, 10, 17, tzinfo=UTC)
-    late_fields = {"outcome": "late", "actualAt": start_time + timedelta(minutes=35), "responsibleParent": "coparent"}
-    event_fields = {"title": "Handover", "type": "handover", "startsAt": start_time, "endsAt": start_time}
-    for outcome_fields in (late_fields, {"outcome": "as_planned"}, {}):
-        create_record(owner_client, "calendar_event", **event_fields, **outcome_fields)
+def test_contents_give_the_entries_and_page_of_each_month(owner_client, generate_report):
+    for month in (1, 1, 2, 3):
+        create_incident(owner_client, occurredAt=f"2026-{month:02}-10T12:00Z")
 
-    assert (
-        "Planned 3 As planned 1 Late 1 Missed 0 Changed by agreement 0 Not recorded 1 Average lateness 35 minutes"
-    ) in generate_report(includeSchedule=True).text
+    assert "January 2026 1 to 2 2 February 2026 3 2 March 2026 4 2" in generate_report().page_texts[0]

@@ -55,6 +55,16 @@ def test_index_gives_the_page_of_each_exhibit(photo, generate_report):
     assert f"1 door.jpg Entry 1 {len(pdf.page_texts)}" in pdf.text
 
 
+def test_bookmark_describes_its_exhibit(photo, generate_report):
+    assert generate_report(includeExhibits=True).bookmark_titles[-1] == "Exhibit 1: door.jpg"
+
+
+def test_file_attached_to_two_incidents_is_one_exhibit(owner_client, photo, generate_report):
+    create_attachment(owner_client, create_incident(owner_client)["id"], encode_image(), fileName="copy.jpg")
+
+    assert "Exhibit 1 door.jpg Cited in entries 1, 2" in generate_report(includeExhibits=True).page_texts[-1]
+
+
 @pytest.mark.parametrize(
     ("build_content", "mime", "expected_label"),
     [

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.pdf.builders import encode_image
 from tests.reports.builders import build_period
 from tests.sync.builders import (
     create_attachment,
@@ -76,6 +77,12 @@ def test_leaving_out_locations_covers_every_version(owner_client, generate_repor
     assert [value for value in ("Library", "Shelter", "40.71") if value in text] == []
 
 
+def test_version_that_differs_only_in_an_omitted_location_says_so(owner_client, generate_report):
+    update_record(owner_client, "incident", create_incident(owner_client)["id"], location="Shelter")
+
+    assert "Nothing that this report shows differs" in generate_report(includeLocations=False).text
+
+
 def test_initials_replace_the_name_everywhere(owner_client, conversation_id, store_message, generate_report):
     child_id = create_record(owner_client, "child", name="Olivia")["id"]
     category_id = create_record(owner_client, "category", name="Olivia's diet", colour="#000000")["id"]
@@ -104,6 +111,26 @@ def test_initials_replace_the_name_everywhere(owner_client, conversation_id, sto
 
     assert "olivia" not in pdf.text.lower()
     assert "O. was calm" in pdf.text
+
+
+def test_initials_replace_the_name_in_bookmarks(owner_client, generate_report):
+    create_record(owner_client, "child", name="Olivia")
+    create_attachment(owner_client, create_incident(owner_client)["id"], encode_image(), fileName="Olivia arm.jpg")
+
+    pdf = generate_report(useChildInitials=True, includeExhibits=True)
+
+    assert pdf.bookmark_titles[-1] == "Exhibit 1: O. arm.jpg"
+
+
+def test_metadata_names_nobody(owner_client, generate_report):
+    create_incident(owner_client)
+
+    metadata = generate_report().reader.metadata
+
+    assert (metadata.title, sorted(metadata)) == (
+        "Incident report",
+        ["/CreationDate", "/Creator", "/ModDate", "/Title"],
+    )
 
 
 def test_initials_replace_the_former_name_of_a_renamed_child(owner_client, generate_report):

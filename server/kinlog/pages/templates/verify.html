@@ -20,6 +20,6 @@
 <p>Kinlog does not check whether what a PDF says is true.</p>
 {% else %}
 <h1>We don't recognise this code</h1>
-<p>Check it against the address at the foot of the PDF.</p>
+<p>Check it against the address at the foot of the PDF. A code also stops working when the account that made it is deleted.</p>
 {% endif %}
 {% endblock %}

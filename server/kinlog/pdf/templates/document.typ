@@ -3,11 +3,12 @@
 #import "entries.typ": render-incident, render-message, render-system-event
 #import "sections.typ": *
 #import "theme.typ": *
+#import "user-text.typ": format-inline
 
 #let (setup, blocks, is_first_part, is_whole) = json(sys.inputs.data_name)
 
 #let header = context if not (is_first_part and here().page() == 1) {
-  text(size: footer-size, fill: secondary-ink, strong(setup.title) + h(1fr) + setup.running_header)
+  text(size: footer-size, fill: secondary-ink, strong(setup.title) + h(1fr) + format-inline(setup.running_header))
 }
 
 #let footer = {
@@ -39,10 +40,9 @@
   FieldsBlock: render-fields,
   TableBlock: render-table,
   NotesBlock: render-notes,
-  // A link cannot point into another part.
-  IncidentBlock: render-incident.with(has-links: is_whole),
-  MessageBlock: render-message.with(has-links: is_whole),
-  ExhibitIndexBlock: render-exhibit-index.with(has-links: is_whole),
+  IndexBlock: render-index,
+  IncidentBlock: render-incident,
+  MessageBlock: render-message,
   SystemEventBlock: render-system-event,
   ExhibitPageBlock: render-exhibit-page,
 )

@@ -1,6 +1,6 @@
 // The numbered entries: incidents, messages and calls.
 
-#import "sections.typ": get-exhibit-label
+#import "links.typ": link-to-anchor
 #import "theme.typ": *
 #import "user-text.typ": format-inline, format-paragraphs
 
@@ -16,26 +16,26 @@
   text(font: serif-fonts, size: size, format-paragraphs(value))
 }
 
-#let format-file(file, has-links) = par({
+#let format-file(file) = par({
   if file.exhibit_number != none {
-    let name = text(weight: "bold", fill: link-ink, "Exhibit " + str(file.exhibit_number))
-    if has-links { link(get-exhibit-label(file.exhibit_number), name) } else { name }
+    let name = "Exhibit " + str(file.exhibit_number)
+    link-to-anchor(name, text(weight: "bold", fill: link-ink, name))
     " · "
   }
   format-inline(file.name)
   format-detail(" · " + file.details)
   if file.warning != none {
     linebreak()
-    text(size: 8pt, fill: warning-ink, file.warning)
+    format-warning(file.warning)
   }
   linebreak()
   format-hash(file.sha256)
 })
 
-#let format-details(version, documents, has-links) = {
+#let format-details(version, documents) = {
   let rows = version.fields.map(field => (field.label, format-inline(field.value)))
   for (label, files) in (("Cites", documents), ("Files", version.files)) {
-    if files != () { rows.push((label, files.map(file => format-file(file, has-links)).join())) }
+    if files != () { rows.push((label, files.map(file => format-file(file)).join())) }
   }
   if rows != () {
     block(above: 11pt, grid(
@@ -56,10 +56,13 @@
   let name = if index == 0 { "Original version" } else { "Version " + str(index + 1) }
   block(sticky: true, below: 8pt, text(size: 8pt, weight: "bold", name) + format-detail(" · " + version.provenance))
   format-narrative(version.notes, size: 9.5pt)
-  format-details(version, (), false)
+  format-details(version, ())
+  if version.notes == "" and version.fields == () and version.files == () {
+    format-detail("Nothing that this report shows differs from the current version.")
+  }
 })
 
-#let render-incident(data, has-links: false) = {
+#let render-incident(data) = {
   let version = data.current_version
   let line-count = estimate-line-count(version.notes) + 2 * (version.files.len() + data.documents.len())
   let severity = box(fill: severity-fills.at(data.severity - 1), radius: 6pt, inset: (x: 6pt), outset: (y: 3.2pt), text(
@@ -79,7 +82,7 @@
         text(size: 9pt, fill: heading-ink, format-inline(data.category))
       }))
       format-narrative(version.notes)
-      format-details(version, data.documents, has-links)
+      format-details(version, data.documents)
       block(above: 9pt, format-detail(version.provenance))
       for (index, earlier-version) in data.earlier_versions.enumerate() {
         format-earlier-version(index, earlier-version)
@@ -98,7 +101,7 @@
   h(5pt) + format-inline(sender.name)
 })
 
-#let render-message(data, has-links: false) = {
+#let render-message(data) = {
   let rule-offset = 7pt
   block(
     width: 100%,
@@ -113,7 +116,7 @@
         format-sender(data.sender) + " " + h(1fr) + box(format-detail(data.sent_at))
       })
       if data.is_call { par(data.body) } else { format-narrative(data.body) }
-      for file in data.files { format-file(file, has-links) }
+      for file in data.files { format-file(file) }
       if data.status != "" { par(format-detail(data.status)) }
     },
   )

@@ -1,9 +1,13 @@
-// Titles, tables, explanatory notes and exhibit pages.
+// Titles, tables, explanatory notes, indexes and exhibit pages.
 
+#import "links.typ": format-page-number, link-to-anchor
 #import "theme.typ": *
 #import "user-text.typ": format-inline
 
-#let format-caption(caption) = block(above: 20pt, below: 8pt, sticky: true, text(
+#let caption-spacing = 17pt
+#let page-column-width = 14mm
+
+#let format-caption(caption) = block(above: caption-spacing, below: 8pt, sticky: true, text(
   size: 10pt,
   weight: "bold",
   fill: heading-ink,
@@ -11,15 +15,15 @@
 ))
 
 #let render-title(data) = {
-  show heading: it => block(below: 14pt, text(font: serif-fonts, size: 28pt, fill: heading-ink, it.body))
+  show heading: it => block(below: 14pt, text(font: serif-fonts, size: 24pt, fill: heading-ink, it.body))
   block(below: 16pt, text(size: 10pt, weight: "bold", fill: link-ink, "Kinlog"))
   heading(data.title)
-  block(below: 20pt, text(font: serif-fonts, size: 13pt, fill: secondary-ink, format-inline(data.subtitle)))
+  block(below: 16pt, text(font: serif-fonts, size: 13pt, fill: secondary-ink, format-inline(data.subtitle)))
 }
 
 #let render-heading(data) = {
   if data.starts_page { pagebreak(weak: true) }
-  heading(data.title)
+  [#heading(data.title)#label(data.title)]
 }
 
 #let render-fields(data) = block(above: 16pt, breakable: false, stroke: (y: hairline), inset: (y: 12pt), grid(
@@ -36,7 +40,7 @@
 ))
 
 #let format-table(column-titles, ..arguments) = text(size: 8.5pt, table(
-  inset: (x: 4pt, y: 5.5pt),
+  inset: (x: 4pt, y: 4.5pt),
   stroke: (_, _) => (bottom: hairline),
   fill: (_, y) => if y == 0 { panel-fill },
   table.header(..column-titles.map(title => text(size: 7.5pt, weight: "bold", title))),
@@ -49,8 +53,10 @@
     data.column_titles,
     columns: data.column_widths.map(width => width * 1fr),
     align: (x, _) => if data.is_numeric and x > 0 { right } else { left },
-    ..data.rows.flatten().map(value => table.cell(breakable: false, format-inline(value))),
-    ..data.total_row.map(strong),
+    ..for (index, row) in data.rows.enumerate() {
+      let weight = if index in data.bold_row_indexes { "bold" } else { "regular" }
+      row.map(value => table.cell(breakable: false, text(weight: weight, format-inline(value))))
+    },
   )
 }
 
@@ -60,38 +66,46 @@
   list(spacing: 8pt, ..data.paragraphs.map(paragraph => paragraph.replace("'", "’")))
 }
 
-#let get-exhibit-label(number) = label("exhibit-" + str(number))
+// Moves `body` whole to the next page, unless it would nearly fill one.
+#let keep-together(body) = layout(area => {
+  block(breakable: measure(body, width: area.width).height > 0.8 * area.height, body)
+})
 
-#let render-exhibit-index(data, has-links: false) = format-table(
-  ("Exhibit", "File", "Cited in", if has-links { "Page" } else { "" }),
-  columns: (auto, 5fr, 2fr, auto),
-  align: (left, left, left, right),
-  ..for (number, values) in data.rows.enumerate(start: 1) {
-    let target = get-exhibit-label(number)
-    (strong(str(number)), ..values.map(format-inline), if has-links { link(target, context locate(target).page()) })
-  },
-)
+#let render-index(data) = block(above: caption-spacing, keep-together({
+  if data.caption != "" { format-caption(data.caption) }
+  format-table(
+    (..data.column_titles, "Page"),
+    columns: (..data.column_widths.map(width => width * 1fr), page-column-width),
+    align: (x, _) => if x == data.column_titles.len() { right } else { left },
+    ..for (anchor, ..values) in data.rows {
+      (link-to-anchor(anchor, text(fill: link-ink, anchor)), ..values.map(format-inline), format-page-number(anchor))
+    },
+  )
+}))
 
 #let render-exhibit-page(data) = {
   let name = "Exhibit " + str(data.exhibit_number)
-  let format-name(body) = text(font: serif-fonts, size: 14pt, weight: "bold", fill: heading-ink, body)
-  show heading: it => format-name(it.body)
+  let printed-name = text(font: serif-fonts, size: 14pt, weight: "bold", fill: heading-ink, name)
+  let bookmark-title = name + ": " + data.title.replace("\n", " ")
+  show heading: printed-name
   let caption = grid(
     columns: (auto, 1fr),
     column-gutter: 16pt,
-    if data.is_first_page [#heading(name)#get-exhibit-label(data.exhibit_number)] else { format-name(name) },
+    if data.is_first_page [#heading(bookmark-title)#label(name)] else { printed-name },
     {
       par(strong(format-inline(data.title)))
       par(format-detail(data.details))
+      if data.warning != none { par(format-warning(data.warning)) }
       par(format-hash(data.sha256))
     },
   )
   let source = image.with(data.source_name, page: data.source_page_number, alt: name)
+  // The inset keeps the picture from covering the border.
+  let inset = 1.5pt
   pagebreak(weak: true)
   block(below: 12pt, caption)
   block(width: 100%, height: 1fr, layout(area => {
-    let size = measure(source())
-    let scale = calc.min(area.width / size.width, area.height / size.height)
-    align(center, block(stroke: hairline, source(width: size.width * scale, height: size.height * scale)))
+    let picture = fit-image(source, area.width - 2 * inset, area.height - 2 * inset)
+    align(center, block(stroke: hairline, inset: inset, picture))
   }))
 }

@@ -26,7 +26,16 @@
 
 #let format-detail(body) = text(size: 8pt, fill: secondary-ink, body)
 
+#let format-warning(body) = text(size: 8pt, fill: warning-ink, body)
+
 #let format-hash(sha256) = text(font: monospace-font, size: 7pt, fill: secondary-ink, "SHA-256 " + sha256)
+
+// `source` is `image` with every argument except its size.
+#let fit-image(source, max-width, max-height) = {
+  let size = measure(source())
+  let scale = calc.min(max-width / size.width, max-height / size.height)
+  source(width: size.width * scale, height: size.height * scale)
+}
 
 #let place-page-number() = place(top + right, dy: 7pt, context text(
   font: sans-fonts,

@@ -1,6 +1,6 @@
 // Lays out text that a user wrote. Typst neither detects paragraph direction nor breaks long words.
 
-#let long-word-pattern = regex("[^ \n\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}]{24,}")
+#let long-word-pattern = regex("[^ \n\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}]{24,}")
 #let right-to-left-pattern = regex("[\p{Arabic}\p{Hebrew}]")
 #let right-to-left-start-pattern = regex("^\P{L}*[\p{Arabic}\p{Hebrew}]")
 #let clusters-per-segment = 6
