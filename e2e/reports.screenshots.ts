@@ -25,6 +25,13 @@ test("report screens", async ({ openDevice, account }) => {
 
   await pressButton(page, "Reports");
   await captureScreen(page, "reports-1-form");
+  await pressButton(page, "Earlier reports");
+  await page.getByText("No reports yet").waitFor();
+  await captureScreen(page, "reports-4-earlier-empty");
+  await pressButton(page, "Back");
+  await page.context().setOffline(true);
+  await captureScreen(page, "reports-1-form-offline");
+  await page.context().setOffline(false);
   await page.getByRole("switch", { name: "Include messages" }).click();
   await page.getByRole("checkbox", { name: "Daniel Reyes" }).click();
   await page.getByRole("switch", { name: "Show GPS coordinates" }).click();
@@ -46,7 +53,7 @@ test("report screens", async ({ openDevice, account }) => {
   await captureScreen(page, "reports-6-originals");
 
   await page.reload();
-  await openThread(page);
+  await openThread(page, "Daniel Reyes");
   await pressButton(page, "Download transcript");
   await captureScreen(page, "reports-7-transcript");
 

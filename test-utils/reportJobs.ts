@@ -3,7 +3,7 @@ import type { ExportResponse, ReportResponse } from "@/types/api";
 
 import { createFakeAdapters } from "./fakeAdapters";
 
-const FILE_CONTENT = Buffer.from("generated file");
+export const FILE_CONTENT = Buffer.from("generated file");
 
 const FINISHED_JOB = {
   id: "job-id",

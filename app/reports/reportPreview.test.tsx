@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import {
   pressButton,
@@ -9,6 +9,7 @@ import {
   buildExport,
   buildReport,
   createReportAdapters,
+  FILE_CONTENT,
   recordRequests,
 } from "@/test-utils/reportJobs";
 import type { ReportOriginal, ReportResponse } from "@/types/api";
@@ -45,11 +46,17 @@ async function openReport(fields?: Partial<ReportResponse>) {
 }
 
 async function openOriginals() {
-  const { server } = await openReport();
+  const { server, system, files } = await openReport();
+  await screen.findByLabelText("PDF preview");
   server.setHandler("GET /reports/{id}/originals", () => [GPS_ORIGINAL]);
   server.setHandler("GET /exports/{id}", () => buildExport());
   await pressButton("Originals");
-  return recordRequests(server, "POST /reports/{id}/bundle", buildExport());
+  const requests = recordRequests(
+    server,
+    "POST /reports/{id}/bundle",
+    buildExport(),
+  );
+  return { server, system, files, requests };
 }
 
 async function createBundle() {
@@ -61,6 +68,14 @@ test("earlier reports have an empty state", async () => {
   await openEarlierReports([]);
 
   expect(await screen.findByText("No reports yet")).toBeOnTheScreen();
+});
+
+test("an earlier report says that it shows coordinates", async () => {
+  await openEarlierReports([
+    buildReport({ request: { includeCoordinates: true } }),
+  ]);
+
+  expect(await screen.findByText("Shows GPS coordinates")).toBeOnTheScreen();
 });
 
 test("the PDF is shared under its file name", async () => {
@@ -121,7 +136,7 @@ test("deleting a report removes its downloaded copy", async () => {
 });
 
 test("a bundle excludes a file with a GPS position by default", async () => {
-  const requests = await openOriginals();
+  const { requests } = await openOriginals();
 
   await createBundle();
 
@@ -129,7 +144,7 @@ test("a bundle excludes a file with a GPS position by default", async () => {
 });
 
 test("a bundle includes a checked file with a GPS position", async () => {
-  const requests = await openOriginals();
+  const { requests } = await openOriginals();
 
   await pressControl("checkbox", /home\.jpg/);
   await createBundle();
@@ -149,4 +164,23 @@ test("unchecking a file withdraws the bundle that holds it", async () => {
       screen.queryByRole("button", { name: "Share ZIP" }),
     ).not.toBeOnTheScreen(),
   );
+});
+
+test("a bundle is not shared if a file is unchecked during its download", async () => {
+  const { server, system, files } = await openOriginals();
+  let finishDownload: (content: Buffer) => void;
+  const download = new Promise((resolve) => (finishDownload = resolve));
+  server.setHandler("GET /files/{id}", () => download);
+  await pressControl("checkbox", /home\.jpg/);
+  await createBundle();
+  await pressButton("Share ZIP");
+
+  await pressControl("checkbox", /home\.jpg/);
+  await screen.findByRole("button", { name: "Create ZIP" });
+  act(() => finishDownload(FILE_CONTENT));
+
+  await waitFor(() =>
+    expect([...files.contentsByPath.keys()].join()).toContain("export.zip"),
+  );
+  expect(system.shareFile).not.toHaveBeenCalled();
 });

@@ -143,7 +143,7 @@ export function PrivacySection({
       {values.includeLocations && (
         <SwitchRow
           title="Show GPS coordinates"
-          description="From “Use current location”"
+          description="From “Use current location”, or pasted from a map"
           value={values.includeCoordinates}
           onChange={(includeCoordinates) => onChange({ includeCoordinates })}
         />

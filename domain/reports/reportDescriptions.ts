@@ -25,6 +25,18 @@ export function describeReportResult(report: ReportResponse): string {
   ].join(" · ");
 }
 
+/** Tells apart reports of one period that are meant for different readers. Empty with the default options. */
+export function describePrivacyOptions({ request }: ReportResponse): string {
+  if ("conversationId" in request) return "";
+  return [
+    request.useChildInitials && "Children by initials",
+    request.includeLocations === false && "No locations",
+    request.includeCoordinates && "Shows GPS coordinates",
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
 export function describeOriginal(original: ReportOriginal): string {
   const source =
     original.exhibitNumber === null

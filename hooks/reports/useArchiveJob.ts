@@ -14,7 +14,7 @@ import {
 import { showErrorToast } from "@/services/toasts";
 import type { ExportResponse } from "@/types/api";
 
-/** Downloads and shares the ZIP of `job`. Leaving the screen cancels the download. */
+/** Downloads and shares the ZIP of `job`. Leaving the screen or changing `job` cancels the download. */
 export function useArchiveJob(
   job: ExportResponse | undefined,
 ): ArchiveJobState {
@@ -22,7 +22,6 @@ export function useArchiveJob(
   const { system } = useAdapters();
   const [downloadProgress, setDownloadProgress] = useState(0);
   const controllerRef = useRef<AbortController>(null);
-  useEffect(() => () => controllerRef.current?.abort(), []);
 
   const isContentVisible = useIsContentVisible();
   const isContentVisibleRef = useRef(isContentVisible);
@@ -33,13 +32,21 @@ export function useArchiveJob(
   const download = useMutation({
     mutationFn(finishedJob: ExportResponse) {
       controllerRef.current = new AbortController();
-      setDownloadProgress(0);
       return downloadGeneratedFile(workspace, finishedJob, "zip", {
         signal: controllerRef.current.signal,
         onProgress: setDownloadProgress,
       });
     },
   });
+
+  const { reset: resetDownload } = download;
+  useEffect(
+    () => () => {
+      resetDownload();
+      controllerRef.current?.abort();
+    },
+    [job?.id, resetDownload],
+  );
 
   // A long download can end after the app locks, and the share sheet would open above the lock screen.
   function shareIfVisible(file: GeneratedFile): void {
@@ -54,10 +61,12 @@ export function useArchiveJob(
       : undefined,
     downloadProgress: download.isPending ? downloadProgress : undefined,
     isOnline: useIsOnline(),
-    onShare: (finishedJob) =>
+    onShare(finishedJob) {
+      setDownloadProgress(0);
       download.mutate(finishedJob, {
         onSuccess: shareIfVisible,
         onError: showErrorToast,
-      }),
+      });
+    },
   };
 }
