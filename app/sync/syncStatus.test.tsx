@@ -131,6 +131,19 @@ test("a server outage is explained on the backup screen", async () => {
   ).toBeVisible();
 });
 
+test("a database that fails to open is opened again on request", async () => {
+  const adapters = createFakeAdapters();
+  jest
+    .spyOn(adapters.databases, "openDatabase")
+    .mockRejectedValueOnce(new Error("disk I/O error"));
+  await saveSession(adapters, TEST_SESSION);
+  render(<App adapters={adapters} />);
+
+  await pressButton("Try again");
+
+  expect(await screen.findByText("Everything is backed up")).toBeOnTheScreen();
+});
+
 test("a failed migration shows an error and leaves the database unchanged", async () => {
   const adapters = createFakeAdapters();
   const database = await adapters.databases.openDatabase(TEST_SESSION.user.id);

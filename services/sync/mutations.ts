@@ -27,6 +27,9 @@ const READ_ONLY_COLUMNS = new Set([
   "localPath",
 ]);
 
+/** The server gives an outcome a new receipt time when one of these changes. */
+const OUTCOME_FIELDS = ["outcome", "startsAt", "actualAt", "responsibleParent"];
+
 /** A creation has its record's ID, so the server recognizes it when another device replays it. */
 export function buildCreation(
   entityType: MutableEntityType,
@@ -57,7 +60,9 @@ export function applyMutation<Row extends object>(
     updatedAt: editedAt,
     deletedAt: null,
     ...(entityType === "incident" && { receivedAt: null }),
-    ...("outcome" in fields && { outcomeReceivedAt: null }),
+    ...(OUTCOME_FIELDS.some((name) => name in fields) && {
+      outcomeReceivedAt: null,
+    }),
   };
 }
 

@@ -3,8 +3,8 @@ import { eq } from "drizzle-orm";
 
 import { getChangedFields } from "@/domain/changedFields";
 import type { Database } from "@/services/database/database";
+import { listRevisions } from "@/services/database/queries/revisions";
 import { attachments } from "@/services/database/schema/attachments";
-import { incidentRevisions } from "@/services/database/schema/incidents";
 import type { Attachment, Incident } from "@/types/records";
 
 import { extractFields, type Mutation } from "./mutations";
@@ -25,16 +25,7 @@ export function listIncidentVersions(
   database: Database,
   incident: Incident,
 ): IncidentVersion[] {
-  const revisions = database
-    .select()
-    .from(incidentRevisions)
-    .where(eq(incidentRevisions.incidentId, incident.id))
-    .orderBy(
-      eq(incidentRevisions.syncVersion, 0),
-      incidentRevisions.syncVersion,
-      incidentRevisions.editedAt,
-    )
-    .all();
+  const revisions = listRevisions(database, incident.id);
   const edits = [
     { id: incident.id, editedAt: incident.createdAt },
     ...revisions,
