@@ -3,9 +3,9 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, insert, select, update
 from sqlalchemy.orm import Session
 
 from kinlog.conversations.chain import compute_chain_hash
@@ -13,12 +13,15 @@ from kinlog.models.accounts import User
 from kinlog.models.calls import CallEndReason, CallMode
 from kinlog.models.conversations import Conversation, ConversationFile, Message, MessageType, SystemEvent
 
+# These run for every message, so they are built once and executed on the connection, without the ORM's overhead.
 SELECT_DISPLAY_NAME = select(User.display_name).filter_by(id=bindparam("user_id"))
 SELECT_SENT_MESSAGE_ID = select(Message.id).filter_by(
     conversation_id=bindparam("conversation_id"),
     sender_id=bindparam("sender_id"),
     client_message_id=bindparam("client_message_id"),
 )
+INSERT_MESSAGE = insert(Message)
+UPDATE_CONVERSATION = update(Conversation).filter_by(id=bindparam("conversation_id"))
 
 
 @dataclass(frozen=True)
@@ -48,6 +51,7 @@ def build_message(content: MessageContent) -> Message:
                 client_message_id=content.client_message_id,
                 body=content.body,
                 attachment=content.attachment,
+                attachment_id=content.attachment.id if content.attachment else None,
             )
         case CallLog():
             return Message(
@@ -68,26 +72,37 @@ def append_message(
 ) -> Message:
     """Append to a `conversation` that was loaded with `lock=True`. The caller checks that it is open."""
     message = build_message(content)
+    message.id = uuid4()
     message.conversation_id = conversation.id
     message.sequence_number = conversation.last_sequence_number + 1
     message.sender_id = sender_id
-    message.sender_name = session.scalars(SELECT_DISPLAY_NAME, {"user_id": sender_id}).one()
+    message.sender_name = session.connection().scalars(SELECT_DISPLAY_NAME, {"user_id": sender_id}).one()
     # current_time was read before the lock, possibly on another host, and time order must equal sequence order.
     message.sent_at = max(current_time, conversation.last_sent_at or current_time)
     message.chain_hash = compute_chain_hash(conversation.last_chain_hash, message)
-    session.add(message)
-
-    conversation.last_sequence_number = message.sequence_number
-    conversation.last_chain_hash = message.chain_hash
-    conversation.last_sent_at = message.sent_at
+    write_message(session, conversation, message)
     return message
+
+
+def write_message(session: Session, conversation: Conversation, message: Message) -> None:
+    message_values = {column.key: getattr(message, column.key) for column in Message.__table__.columns}
+    conversation_values = {
+        "last_sequence_number": message.sequence_number,
+        "last_chain_hash": message.chain_hash,
+        "last_sent_at": message.sent_at,
+    }
+    # The attachment's row must exist before the message refers to it.
+    session.flush()
+    session.connection().execute(INSERT_MESSAGE, message_values)
+    session.connection().execute(UPDATE_CONVERSATION, {"conversation_id": conversation.id, **conversation_values})
+    session.expire(conversation, list(conversation_values))
 
 
 def find_sent_message(
     session: Session, conversation_id: UUID, sender_id: UUID, client_message_id: UUID
 ) -> Message | None:
     parameters = {"conversation_id": conversation_id, "sender_id": sender_id, "client_message_id": client_message_id}
-    message_id = session.scalar(SELECT_SENT_MESSAGE_ID, parameters)
+    message_id = session.connection().scalar(SELECT_SENT_MESSAGE_ID, parameters)
     return session.get_one(Message, message_id) if message_id else None
 
 

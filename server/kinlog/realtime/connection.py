@@ -13,6 +13,7 @@ from fastapi.concurrency import run_in_threadpool
 
 from kinlog.auth.sessions import AuthenticatedUser, authenticate_token
 from kinlog.calls.socket_handlers import CALL_TICK_SECONDS, CallSocketHandler
+from kinlog.conversations.socket_handlers import FRAME_HANDLERS
 from kinlog.core.errors import ApiError, ErrorCode, UnauthenticatedError, UnavailableError
 from kinlog.core.schemas import ApiModel
 from kinlog.rate_limits.service import RateLimit
@@ -20,7 +21,6 @@ from kinlog.realtime.context import FrameContext
 from kinlog.realtime.events import SOCKET_EVENT_ADAPTER, FrameEvent, RevocationEvent, SocketEvent
 from kinlog.realtime.frames import AuthOkFrame, ResyncFrame
 from kinlog.realtime.parsing import CLIENT_FRAME_ADAPTER, build_error_frame, parse_frame
-from kinlog.realtime.protocol import FRAME_HANDLERS
 from kinlog.runtime import Runtime
 
 FRAMES_PER_CONNECTION = RateLimit("frames_per_connection", max_count=600, window=timedelta(minutes=1))

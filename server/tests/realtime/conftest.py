@@ -42,17 +42,8 @@ def redis_process(start_redis):
 
 
 @pytest.fixture
-def api_processes(exit_stack, settings, redis_port, redis_process):
-    environment = {
-        "DATABASE_URL": settings.database_url,
-        "REDIS_URL": f"redis://127.0.0.1:{redis_port}",
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "STORAGE_DIRECTORY": str(settings.storage_directory),
-        "PUBLIC_URL": settings.public_url,
-        # These tests send no email.
-        "SMTP_URL": "smtp://smtp.invalid",
-        "MAIL_FROM": "kinlog@example.com",
-    }
+def api_processes(exit_stack, production_environment, redis_port, redis_process):
+    environment = {**production_environment, "REDIS_URL": f"redis://127.0.0.1:{redis_port}"}
     command = [sys.executable, "-m", "uvicorn", "--factory", "kinlog.main:create_production_app", "--port"]
     processes = [
         ApiProcess(port, exit_stack.enter_context(run_process([*command, str(port)], environment=environment)))
