@@ -5,7 +5,7 @@ import os
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import speech, sync_controls
+from dev import conversation_controls, speech, sync_controls
 from dev.event_bus import InProcessEventBus
 from dev.ice_policy import DirectConnectionPolicy
 from dev.mail import RecordingMailer
@@ -46,4 +46,5 @@ def create_dev_app(runtime: Runtime, mailer: RecordingMailer) -> FastAPI:
     )
     app.add_api_route("/dev/emails", mailer.list_emails, include_in_schema=False)
     app.include_router(sync_controls.router, include_in_schema=False)
+    app.include_router(conversation_controls.router, include_in_schema=False)
     return app
