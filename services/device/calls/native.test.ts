@@ -1,5 +1,6 @@
 import { render, screen } from "@testing-library/react-native";
 import { createElement } from "react";
+import { PermissionsAndroid, Platform } from "react-native";
 import InCallManager from "react-native-incall-manager";
 import {
   MediaStream,
@@ -26,6 +27,17 @@ test.each([true, false])(
     expect(permissions.request).toHaveBeenLastCalledWith({ name: "camera" });
   },
 );
+
+test("only Android requests Bluetooth, which may be denied", async () => {
+  jest.mocked(permissions.request).mockResolvedValue(true);
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(31);
+  const request = jest
+    .spyOn(PermissionsAndroid, "request")
+    .mockResolvedValue("denied");
+
+  expect(await nativeCallAdapter.requestPermission("microphone")).toBe(true);
+  expect(request).toHaveBeenCalledTimes(Platform.OS === "android" ? 1 : 0);
+});
 
 test("a connection gets only the server's ICE configuration", () => {
   nativeCallAdapter.createPeerConnection({

@@ -1,5 +1,5 @@
 import { createElement, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { PermissionsAndroid, Platform, StyleSheet } from "react-native";
 import InCallManager from "react-native-incall-manager";
 import {
   mediaDevices,
@@ -9,8 +9,9 @@ import {
   RTCView,
 } from "react-native-webrtc";
 
-import type { CallAdapter, VideoViewProps } from "./types";
+import type { CallAdapter, CallPermission, VideoViewProps } from "./types";
 
+const ANDROID_12_API_LEVEL = 31;
 const MAX_RINGTONE_SECONDS = 60;
 // InCallManager plays a vibration pattern once, so the pattern lasts as long as the ringtone.
 const VIBRATION_PATTERN_MS = Array<number>(MAX_RINGTONE_SECONDS).fill(1000);
@@ -26,9 +27,20 @@ function VideoView({ stream, isMirrored, isOnTop }: VideoViewProps): ReactNode {
   });
 }
 
+async function requestPermission(name: CallPermission): Promise<boolean> {
+  if (!(await permissions.request({ name }))) return false;
+  // Without this permission InCallManager ignores a Bluetooth headset, and the call still works.
+  if (
+    name === "microphone" &&
+    Platform.OS === "android" &&
+    Platform.Version >= ANDROID_12_API_LEVEL
+  )
+    await PermissionsAndroid.request("android.permission.BLUETOOTH_CONNECT");
+  return true;
+}
+
 export const nativeCallAdapter: CallAdapter = {
-  requestPermission: async (name) =>
-    Boolean(await permissions.request({ name })),
+  requestPermission,
   getUserMedia: (constraints) => mediaDevices.getUserMedia(constraints),
   // track.stop() only disables a track; release() frees the camera and microphone.
   releaseStream: (stream) => (stream as MediaStream).release(),
