@@ -70,7 +70,11 @@ def authenticate_token(session: Session, settings: Settings, token: str) -> Auth
     claims = parse_token(settings, token)
     if claims is None:
         raise UnauthenticatedError(ErrorCode.UNAUTHENTICATED, "token signature is invalid")
-    workspace_id = session.scalar(SELECT_SESSION_WORKSPACE_ID, {"session_id": claims.session_id})
+    return authenticate_claims(session, claims)
+
+
+def authenticate_claims(session: Session, claims: TokenClaims) -> AuthenticatedUser:
+    workspace_id = session.connection().scalar(SELECT_SESSION_WORKSPACE_ID, {"session_id": claims.session_id})
     if workspace_id is not None:
         return AuthenticatedUser(id=claims.user_id, workspace_id=workspace_id, session_id=claims.session_id)
     if session.scalar(select(User.erased_at).filter_by(id=claims.user_id)):

@@ -9,7 +9,6 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import update
 
-from dev.app import DEV_SECRET_KEY
 from dev.databases import SERVER_DIRECTORY, create_temporary_database
 from dev.mutations import build_mutation
 from kinlog.account.journal import get_journal_directory
@@ -36,13 +35,7 @@ DEPLOY_DIRECTORY = SERVER_DIRECTORY.parent / "deploy"
 EMAIL = "owner@example.com"
 
 
-def run_command(settings, *command):
-    environment = {
-        "DATABASE_URL": settings.database_url,
-        "STORAGE_DIRECTORY": str(settings.storage_directory),
-        "SECRET_KEY": DEV_SECRET_KEY,
-        "PUBLIC_URL": settings.public_url,
-    }
+def run_command(environment, *command):
     subprocess.run(command, cwd=SERVER_DIRECTORY, env=os.environ | environment, check=True)
 
 
@@ -52,26 +45,30 @@ def backup_directory(tmp_path):
 
 
 @pytest.fixture
-def create_backup(require_program, runtime, backup_directory):
+def create_backup(require_program, production_environment, backup_directory):
     require_program("pg_dump")
-    return lambda: run_command(runtime.settings, DEPLOY_DIRECTORY / "backup.sh", backup_directory)
+    return lambda: run_command(production_environment, DEPLOY_DIRECTORY / "backup.sh", backup_directory)
 
 
 @pytest.fixture
-def restore_backup(api, runtime, backup_directory, tmp_path):
+def restore_backup(api, runtime, production_environment, backup_directory, tmp_path):
     """Return a function that restores on a new host with only the account journal, and points the API at it."""
     with create_temporary_database() as database_url:
         settings = runtime.settings.model_copy(
             update={"database_url": database_url, "storage_directory": tmp_path / "restored"}
         )
+        environment = production_environment | {
+            "DATABASE_URL": database_url,
+            "STORAGE_DIRECTORY": str(settings.storage_directory),
+        }
         storage = FileStorage(settings.storage_directory)
         engine = create_database_engine(database_url)
 
         def run_restore_commands():
             get_journal_directory(settings).symlink_to(get_journal_directory(runtime.settings))
-            run_command(settings, DEPLOY_DIRECTORY / "restore.sh", backup_directory)
-            run_command(settings, sys.executable, "-m", "alembic", "upgrade", "head")
-            run_command(settings, sys.executable, "-m", "kinlog.account.restore")
+            run_command(environment, DEPLOY_DIRECTORY / "restore.sh", backup_directory)
+            run_command(environment, sys.executable, "-m", "alembic", "upgrade", "head")
+            run_command(environment, sys.executable, "-m", "kinlog.account.restore")
             api.state.runtime = replace(runtime, session_factory=create_session_factory(engine), storage=storage)
 
         yield run_restore_commands
@@ -185,12 +182,14 @@ def test_previous_token_of_an_existing_account_gives_no_access_to_it(owner_clien
     assert response.json()["user"]["id"] != owner_client.user_id
 
 
-def test_restore_leaves_a_database_with_tables_unchanged(owner_client, create_backup, settings, backup_directory):
+def test_restore_leaves_a_database_with_tables_unchanged(
+    owner_client, create_backup, production_environment, backup_directory
+):
     create_backup()
     incident = create_incident(owner_client)
 
     with pytest.raises(subprocess.CalledProcessError):
-        run_command(settings, DEPLOY_DIRECTORY / "restore.sh", backup_directory)
+        run_command(production_environment, DEPLOY_DIRECTORY / "restore.sh", backup_directory)
 
     assert pull_records(owner_client, "incident") == [incident]
 

@@ -9,7 +9,6 @@ import httpx2
 import pytest
 from websockets.sync.client import connect
 
-from dev.app import DEV_SECRET_KEY
 from dev.databases import SERVER_DIRECTORY
 from dev.processes import find_free_port, run_process
 
@@ -18,19 +17,11 @@ TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture
-def run_production_api(settings, session_factory, redis_url, smtp_server):
+def run_production_api(production_environment, session_factory, redis_url, smtp_server):
     port = find_free_port()
     image_command = json.loads((SERVER_DIRECTORY / "Dockerfile").read_text().partition("\nCMD ")[2])
     command = [sys.executable, "-m", *image_command, "--host", "127.0.0.1", "--port", str(port)]
-    environment = {
-        "DATABASE_URL": settings.database_url,
-        "REDIS_URL": redis_url,
-        "SMTP_URL": f"smtp://127.0.0.1:{smtp_server.port}",
-        "MAIL_FROM": "codes@kinlog.example",
-        "SECRET_KEY": DEV_SECRET_KEY,
-        "STORAGE_DIRECTORY": str(settings.storage_directory),
-        "PUBLIC_URL": settings.public_url,
-    }
+    environment = production_environment | {"REDIS_URL": redis_url, "SMTP_URL": f"smtp://127.0.0.1:{smtp_server.port}"}
 
     @contextmanager
     def run_with_client():
