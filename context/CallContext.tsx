@@ -47,3 +47,13 @@ export function useIsInCall(): boolean {
   );
   return phase !== "incoming" && phase !== "ended";
 }
+
+/** True from when a call starts ringing until its last screen closes. */
+export function useHasCallScreen(): boolean {
+  const controller = useCallController();
+  return useSyncExternalStore(controller.changes.subscribe, () => {
+    if (!controller.session) return false;
+    const { phase, endNotice } = controller.session.state;
+    return phase !== "ended" || endNotice !== null;
+  });
+}

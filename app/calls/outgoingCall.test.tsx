@@ -3,21 +3,15 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { FakeCallPeer } from "@/dev/fakes/callPeer";
 import { FakeConversation } from "@/dev/fakes/conversation";
 import { createFakeAdapters } from "@/test-utils/fakeAdapters";
-import {
-  pressButton,
-  pressControl,
-  renderSignedInApp,
-  TEST_SESSION,
-} from "@/test-utils/renderApp";
+import { openThread } from "@/test-utils/messageScreens";
+import { pressButton, TEST_SESSION } from "@/test-utils/renderApp";
 
 const CALL_BUTTON_NAME = /^Start (voice|video) call$/;
 
-async function openThread() {
+async function openCallableThread() {
   const adapters = createFakeAdapters();
   const conversation = new FakeConversation(adapters, TEST_SESSION.user.id);
-  await renderSignedInApp({ adapters });
-  await pressControl("tab", /Messages/);
-  await pressButton(/Daniel Reyes/);
+  await openThread(adapters);
   await screen.findAllByRole("button", {
     name: CALL_BUTTON_NAME,
     disabled: false,
@@ -30,7 +24,7 @@ async function openThread() {
 }
 
 async function placeVoiceCall() {
-  const app = await openThread();
+  const app = await openCallableThread();
   await pressButton("Start voice call");
   await screen.findByText("Calling…");
   return app;
@@ -76,7 +70,7 @@ test("the caller is told when the server has no TURN", async () => {
 });
 
 test("the call buttons are disabled under the offline banner", async () => {
-  const { system } = await openThread();
+  const { system } = await openCallableThread();
 
   act(() => system.setOnline(false));
 
@@ -85,7 +79,7 @@ test("the call buttons are disabled under the offline banner", async () => {
 });
 
 test("the call buttons are disabled when the peer turns calls off", async () => {
-  const { conversation } = await openThread();
+  const { conversation } = await openCallableThread();
 
   conversation.peer.callsEnabled = false;
   conversation.addMessage({ type: "system", systemEvent: "calls_disabled" });
@@ -94,7 +88,7 @@ test("the call buttons are disabled when the peer turns calls off", async () => 
 });
 
 test("a denied microphone is explained and places no call", async () => {
-  const { calls, sockets } = await openThread();
+  const { calls, sockets } = await openCallableThread();
   calls.deniedPermissions.add("microphone");
 
   await pressButton("Start voice call");
@@ -106,7 +100,7 @@ test("a denied microphone is explained and places no call", async () => {
 });
 
 test("a denied camera offers a voice call", async () => {
-  const { calls, sockets } = await openThread();
+  const { calls, sockets } = await openCallableThread();
   calls.deniedPermissions.add("camera");
 
   await pressButton("Start video call");

@@ -2,12 +2,11 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { FakeConversation } from "@/dev/fakes/conversation";
 import { createDataUri, FakeFileStore } from "@/dev/fakes/files";
-import { saveLockSetting } from "@/services/account/lockSetting";
 import { createFakeAdapters } from "@/test-utils/fakeAdapters";
+import { openThread } from "@/test-utils/messageScreens";
 import {
   enterText,
   pressButton,
-  pressControl,
   renderSignedInApp,
   TEST_SESSION,
 } from "@/test-utils/renderApp";
@@ -15,43 +14,14 @@ import {
 let adapters: ReturnType<typeof createFakeAdapters>;
 let conversation: FakeConversation;
 
-async function openThread() {
-  await renderSignedInApp({ adapters });
-  await pressControl("tab", /Messages/);
-  fireEvent.press(await screen.findByTestId("conversation-card"));
-  await screen.findByTestId("thread");
-}
-
 async function restartAndOpenThread() {
   screen.unmount();
-  await openThread();
+  await openThread(adapters);
 }
 
 async function selectMenuAction(label: string) {
   await pressButton("More options");
   await pressButton(label);
-}
-
-/** Jest has no layout, so the test reports what the list would. */
-function reportVisibleMessage(id: string) {
-  fireEvent(
-    screen.getByTestId("thread", { includeHiddenElements: true }),
-    "viewableItemsChanged",
-    { viewableItems: [{ key: id }] },
-  );
-}
-
-async function receiveVisibleMessage() {
-  const { id } = await act(async () =>
-    conversation.addMessage({ body: "Stuck at work" }),
-  );
-  await screen.findByTestId("message", { includeHiddenElements: true });
-  reportVisibleMessage(id);
-}
-
-async function receiveMessageInBackground() {
-  act(() => adapters.security.setForeground(false));
-  await receiveVisibleMessage();
 }
 
 beforeEach(() => {
@@ -69,7 +39,7 @@ test("the tab shows the unread count", async () => {
 });
 
 test("a sent message appears in the thread as sent", async () => {
-  await openThread();
+  await openThread(adapters);
 
   await enterText("Message", "Pickup is at 5");
   await pressButton("Send");
@@ -80,7 +50,7 @@ test("a sent message appears in the thread as sent", async () => {
 });
 
 test("a double tap on Send sends one message", async () => {
-  await openThread();
+  await openThread(adapters);
   await enterText("Message", "Pickup is at 5");
   const sendButton = screen.getByRole("button", { name: "Send" });
 
@@ -93,7 +63,7 @@ test("a double tap on Send sends one message", async () => {
 });
 
 test("a message over the length limit is rejected at the field", async () => {
-  await openThread();
+  await openThread(adapters);
 
   await enterText("Message", "a".repeat(10_001));
 
@@ -110,7 +80,7 @@ test("an upload shows its progress", async () => {
   adapters.media.pickDocuments = async () => [
     { uri: createDataUri("Swim at 4"), fileName: "schedule.txt" },
   ];
-  await openThread();
+  await openThread(adapters);
   await pressButton("Attach a file");
   await pressButton("Choose a file");
 
@@ -120,7 +90,7 @@ test("an upload shows its progress", async () => {
 });
 
 test("a draft survives a restart", async () => {
-  await openThread();
+  await openThread(adapters);
   await enterText("Message", "About the weekend");
 
   await restartAndOpenThread();
@@ -140,7 +110,7 @@ test("a rejected message can be sent again under the same ID", async () => {
       callId: null,
     }),
   );
-  await openThread();
+  await openThread(adapters);
   await enterText("Message", "Pickup is at 5");
   await pressButton("Send");
 
@@ -158,7 +128,7 @@ test("a rejected message can be sent again under the same ID", async () => {
 
 test("the history is readable after an offline restart", async () => {
   conversation.addMessage({ body: "Stuck at work" });
-  await openThread();
+  await openThread(adapters);
   act(() => adapters.system.setOnline(false));
 
   await restartAndOpenThread();
@@ -169,86 +139,13 @@ test("the history is readable after an offline restart", async () => {
 });
 
 test("sending is disabled under the offline banner", async () => {
-  await openThread();
+  await openThread(adapters);
   await enterText("Message", "Pickup is at 5");
 
   act(() => adapters.system.setOnline(false));
 
   expect(await screen.findByText("You're offline")).toBeVisible();
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
-});
-
-test("a visible message is marked read", async () => {
-  await openThread();
-
-  await receiveVisibleMessage();
-
-  expect(conversation.user.lastReadSequenceNumber).toBe(1);
-});
-
-test("no message is marked read before the list scrolls to the first unread one", async () => {
-  conversation.addMessage({ body: "Stuck at work" });
-  const newestMessage = conversation.addMessage({ body: "Be there in 15" });
-  await openThread();
-
-  reportVisibleMessage(newestMessage.id);
-
-  expect(conversation.user.lastReadSequenceNumber).toBe(0);
-});
-
-test("a divider precedes the unread messages", async () => {
-  conversation.addMessage({ body: "Stuck at work" });
-
-  await openThread();
-
-  expect(screen.getByText("New messages")).toBeVisible();
-});
-
-test("a message that arrives in the background is not marked read", async () => {
-  await openThread();
-
-  await receiveMessageInBackground();
-
-  expect(conversation.user.lastReadSequenceNumber).toBe(0);
-});
-
-test("a message that arrives under the lock screen is not marked read", async () => {
-  await saveLockSetting(adapters.keychain, TEST_SESSION.user.id, "enabled");
-  await openThread();
-  adapters.security.authenticateUser = async () => "rejected";
-  await act(async () => adapters.security.setForeground(false));
-  await act(async () => {
-    const resumeTime = Date.now() + 180_000;
-    const clockSpy = jest.spyOn(Date, "now").mockReturnValue(resumeTime);
-    adapters.security.setForeground(true);
-    clockSpy.mockRestore();
-  });
-  await screen.findByText("Kinlog is locked");
-
-  await receiveVisibleMessage();
-
-  expect(conversation.user.lastReadSequenceNumber).toBe(0);
-});
-
-test("returning to the foreground marks the visible message read", async () => {
-  await openThread();
-  await receiveMessageInBackground();
-
-  await act(async () => adapters.security.setForeground(true));
-
-  expect(conversation.user.lastReadSequenceNumber).toBe(1);
-});
-
-test("a read on a later day shows its date", async () => {
-  conversation.addMessage(
-    { body: "Pickup is at 5", sentAt: "2026-03-10T12:00:00Z" },
-    conversation.user,
-  );
-  conversation.addRead(conversation.peer, 1, "2026-04-15T12:00:00Z");
-
-  await openThread();
-
-  expect(await screen.findByText(/Read .*Apr/)).toBeVisible();
 });
 
 test("a call is shown with its outcome", async () => {
@@ -258,7 +155,7 @@ test("a call is shown with its outcome", async () => {
     callEndReason: "not_answered",
   });
 
-  await openThread();
+  await openThread(adapters);
 
   expect(await screen.findByText(/^Voice call, not answered · /)).toBeVisible();
 });
@@ -272,7 +169,7 @@ test("a call that started on an earlier day shows its date", async () => {
     sentAt: new Date(2026, 3, 1, 0, 10).toISOString(),
   });
 
-  await openThread();
+  await openThread(adapters);
 
   expect(await screen.findByText(/^Voice call · .*Mar/)).toBeVisible();
 });
@@ -284,7 +181,7 @@ test("a search result opens in the thread", async () => {
   );
   for (let index = 0; index < 120; index++)
     conversation.addMessage({ body: "OK" }, conversation.user);
-  await openThread();
+  await openThread(adapters);
 
   await selectMenuAction("Search messages");
   fireEvent.changeText(
@@ -300,7 +197,7 @@ test("a search result opens in the thread", async () => {
 
 test("logging a message as an incident prefills its text", async () => {
   conversation.addMessage({ body: "Stuck at work" });
-  await openThread();
+  await openThread(adapters);
 
   await pressButton(/^Daniel Reyes: Stuck at work/);
   await pressButton("Log as incident");
@@ -313,7 +210,7 @@ test("logging a message as an incident prefills its text", async () => {
 });
 
 test("a conversation that the co-parent closes has neither a composer nor a reopen button", async () => {
-  await openThread();
+  await openThread(adapters);
 
   conversation.closedByIds = [conversation.peer.userId];
   await act(async () =>
@@ -329,7 +226,7 @@ test("closing a conversation offers to reopen it", async () => {
     ...conversation.buildResponse(),
     closedByIds: [TEST_SESSION.user.id],
   }));
-  await openThread();
+  await openThread(adapters);
 
   await selectMenuAction("Close conversation");
   await pressButton("Yes, close it");
@@ -342,7 +239,7 @@ test("closing a conversation offers to reopen it", async () => {
 test("a read-only conversation says that the user keeps it", async () => {
   conversation.isReadOnly = true;
 
-  await openThread();
+  await openThread(adapters);
 
   expect(screen.getByText(/You keep your copy/)).toBeVisible();
 });

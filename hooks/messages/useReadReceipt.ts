@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import { useIsContentVisible } from "@/context/AppLockContext";
-import { useIsInCall } from "@/context/CallContext";
+import { useHasCallScreen } from "@/context/CallContext";
 import { useSocket } from "@/context/SocketContext";
 import type { Conversation } from "@/types/messages";
 
@@ -14,12 +14,12 @@ export function useReadReceipt(
   const { socket, isConnected } = useSocket();
   const isFocused = useIsFocused();
   const isContentVisible = useIsContentVisible();
-  const isInCall = useIsInCall();
+  const hasCallScreen = useHasCallScreen();
   const isDue =
     isConnected &&
     isFocused &&
     isContentVisible &&
-    !isInCall &&
+    !hasCallScreen &&
     sequenceNumber > lastReadSequenceNumber;
 
   useEffect(() => {
