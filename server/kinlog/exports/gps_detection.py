@@ -40,6 +40,7 @@ PNG_TEXT_CHUNK_PATTERN = re.compile(rb"(?:tEXt|zTXt|iTXt)(?:Raw profile type \w+
 ZIP_SIGNATURE = b"PK\x03\x04"
 PDF_SIGNATURE = b"%PDF-"
 MAX_PDF_SIGNATURE_OFFSET = 1024
+PDF_STREAM_START_PATTERN = re.compile(rb"/(?:DCTDecode|XML).{0,500}?stream\s+", re.DOTALL)
 
 # These bound the time and memory that a malformed file can take.
 MAX_BLOCK_COUNT = 1000
@@ -111,14 +112,10 @@ def iterate_png_text_chunks(content: bytes) -> Iterator[bytes]:
 
 def iterate_pdf_stream_headers(content: bytes) -> Iterator[bytes]:
     """Yield the start of each JPEG and XMP stream, without its ASCII85 and Flate encodings."""
-    for pdf_objects in content.split(b"endstream"):
-        dictionary, _, data = pdf_objects.partition(b"stream")
-        if b"/DCTDecode" not in dictionary and b"/XML" not in dictionary:
-            continue
-        data = data[:MAX_BLOCK_BYTES].lstrip()
-        if b"/ASCII85Decode" in dictionary:
-            with suppress(ValueError):
-                data = base64.a85decode(data.partition(b"~>")[0])
+    for match in PDF_STREAM_START_PATTERN.finditer(content):
+        data = content[match.end() : match.end() + MAX_BLOCK_BYTES]
+        with suppress(ValueError):
+            data = base64.a85decode(data.partition(b"~>")[0])
         with suppress(zlib.error):
             data = zlib.decompressobj().decompress(data, MAX_BLOCK_BYTES)
         yield data

@@ -89,7 +89,8 @@ def test_position_of_photo_inside_pdf_is_detected():
 
 
 @pytest.mark.parametrize(
-    ("filter_name", "encode"), [(b"/FlateDecode", zlib.compress), (b"/ASCII85Decode", base64.a85encode)]
+    ("filter_name", "encode"),
+    [(b"/FlateDecode", zlib.compress), (b"/ASCII85Decode", lambda data: base64.a85encode(data) + b"~>")],
 )
 def test_position_of_photo_in_an_encoded_pdf_stream_is_detected(filter_name, encode):
     header = b"%PDF-1.7\n<< /Filter [" + filter_name + b" /DCTDecode] >>\nstream\n"
