@@ -17,6 +17,7 @@ import { Text } from "@/components/Text";
 import { FormTextField } from "@/components/TextField";
 import { MAX_ATTACHMENT_COUNT, MAX_TEXT_LENGTH } from "@/constants/limits";
 import { useIsOnline } from "@/context/ConnectivityContext";
+import { formatCount } from "@/domain/formatting";
 import { useIncidentEditor } from "@/hooks/incidents/useIncidentEditor";
 import type { ScreenProps } from "@/types/navigation";
 
@@ -27,6 +28,7 @@ export function IncidentEditorScreen({
     form: { control },
     draft,
     showsRevisionNotice,
+    showsAttachmentNotice,
     optionsQuery,
     contactCreation,
     evidenceField,
@@ -63,6 +65,12 @@ export function IncidentEditorScreen({
           icon="creation-outline"
           title="AI draft"
           message="Made from your recording. Check every detail before you save."
+        />
+      )}
+      {showsAttachmentNotice && (
+        <Banner
+          icon="paperclip"
+          message={`${formatCount(evidenceField.files.length, "file")} attached under Evidence, below.`}
         />
       )}
       {showsRevisionNotice && (

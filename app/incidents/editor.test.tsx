@@ -252,6 +252,14 @@ describe("a file shared from another app", () => {
     ).toBeVisible();
   });
 
+  test("is announced at the top of the form", async () => {
+    const { adapters } = await openTimeline();
+
+    act(() => adapters.media.shareContent(SHARED_CONTENT));
+
+    expect(await screen.findByText(/^1 file attached/)).toBeVisible();
+  });
+
   test("cannot be saved until the user states when it happened", async () => {
     const { adapters } = await openTimeline({ seedRecords: createCategory });
     act(() => adapters.media.shareContent(SHARED_CONTENT));

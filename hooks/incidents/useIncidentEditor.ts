@@ -39,6 +39,8 @@ type IncidentEditorState = {
   form: UseFormReturn<IncidentFormValues>;
   draft: IncidentDraft;
   showsRevisionNotice: boolean;
+  /** The Evidence section is out of view, so nothing else shows that a shared file arrived. */
+  showsAttachmentNotice: boolean;
   optionsQuery: UseQueryResult<IncidentReferences>;
   contactCreation: ContactCreation;
   evidenceField: EvidenceField;
@@ -133,6 +135,10 @@ export function useIncidentEditor(
     form,
     draft,
     showsRevisionNotice,
+    showsAttachmentNotice:
+      draft.values.source === "manual" &&
+      draft.values.addedFiles.length > 0 &&
+      evidenceField.files.length > 0,
     optionsQuery,
     contactCreation,
     evidenceField,
