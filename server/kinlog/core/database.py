@@ -3,8 +3,8 @@ from sqlalchemy.orm import Session, sessionmaker
 
 SessionFactory = sessionmaker[Session]
 
-POOL_SIZE = 10
-MAX_OVERFLOW = 30
+POOL_SIZE = 20
+MAX_OVERFLOW = 20
 
 
 def create_database_engine(database_url: str) -> Engine:
