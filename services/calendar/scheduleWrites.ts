@@ -19,20 +19,46 @@ import {
 import type { Parent } from "@/types/api";
 import type { CalendarEvent } from "@/types/records";
 
+type ResumedStay = Stay & { childIds: string[] };
+
 /** The stored stays of a new schedule's children that it affects. */
 type AffectedStays = {
   /** Include the night before the new schedule. */
   precedingStays: Stay[];
   /** Begin within the new schedule. */
   replacedStays: Stay[];
-  /** Begin before the new schedule ends, and end after it. */
-  resumedStays: Stay[];
+  /** The remainders of those that outlast the new schedule. */
+  resumedStays: ResumedStay[];
 };
+
+/** Leaves out each child that another stay takes over by the first night after `schedule`. */
+function findResumedStay(
+  stay: Stay,
+  storedStays: Stay[],
+  schedule: Schedule,
+): ResumedStay | undefined {
+  if (stay.lastNight <= schedule.repeatUntil) return undefined;
+  const firstNight = shiftCalendarDate(schedule.repeatUntil, 1);
+  const laterHandovers = storedStays
+    .filter((other) => other.firstNight <= firstNight)
+    .map(({ handover }) => handover)
+    .filter(({ startsAt }) => startsAt > stay.handover.startsAt);
+  const childIds = stay.handover.childIds.filter(
+    (childId) =>
+      hasSharedChild([childId], schedule.childIds) &&
+      !laterHandovers.some((later) =>
+        hasSharedChild([childId], later.childIds),
+      ),
+  );
+  if (childIds.length === 0 && laterHandovers.length > 0) return undefined;
+  return { ...stay, firstNight, childIds };
+}
 
 export function findAffectedStays(
   database: Database,
-  { firstHandoverAt, timeZone, repeatUntil, childIds }: Schedule,
+  schedule: Schedule,
 ): AffectedStays {
+  const { firstHandoverAt, timeZone, repeatUntil, childIds } = schedule;
   const previousNight = shiftCalendarDate(
     toCalendarDate(firstHandoverAt, timeZone),
     -1,
@@ -41,16 +67,19 @@ export function findAffectedStays(
     database,
     subYears(firstHandoverAt, MAX_SPAN_YEARS),
   );
-  const stays = listStays(handovers).filter(
-    ({ handover, firstNight, lastNight }) =>
-      hasSharedChild(handover.childIds, childIds) &&
-      firstNight <= repeatUntil &&
-      lastNight >= previousNight,
+  const storedStays = listStays(handovers).filter(({ handover }) =>
+    hasSharedChild(handover.childIds, childIds),
+  );
+  const stays = storedStays.filter(
+    ({ firstNight, lastNight }) =>
+      firstNight <= repeatUntil && lastNight >= previousNight,
   );
   return {
     precedingStays: stays.filter((stay) => stay.firstNight <= previousNight),
     replacedStays: stays.filter((stay) => stay.firstNight > previousNight),
-    resumedStays: stays.filter((stay) => stay.lastNight > repeatUntil),
+    resumedStays: stays.flatMap(
+      (stay) => findResumedStay(stay, storedStays, schedule) ?? [],
+    ),
   };
 }
 
@@ -68,22 +97,18 @@ function removeScheduledChildren(
   else deleteRecord(context, "calendar_event", handover.id);
 }
 
-/** Gives the nights of a stay that follow `schedule` back to that stay's parent. */
+/** The event is a handover only if the children are with the other parent, `lastParent`, until then. */
 function resumeStay(
   context: WriteContext,
-  { handover, lastNight }: Stay,
-  schedule: Schedule,
+  { handover, firstNight, lastNight, childIds }: ResumedStay,
   lastParent: Parent,
 ): void {
   const { receivingParent, timeZone } = handover;
-  const date = shiftCalendarDate(schedule.repeatUntil, 1);
   createRecord(context, "calendar_event", {
-    ...moveEventToDate(handover, date, timeZone),
+    ...moveEventToDate(handover, firstNight, timeZone),
     title: "Usual schedule resumes",
     type: receivingParent === lastParent ? "other" : "handover",
-    childIds: handover.childIds.filter((childId) =>
-      hasSharedChild([childId], schedule.childIds),
-    ),
+    childIds,
     receivingParent,
     timeZone,
     repeatUntil: lastNight,
@@ -108,8 +133,7 @@ export function createSchedule(
     });
   for (const { handover } of replacedStays)
     removeScheduledChildren(context, handover, schedule);
-  for (const stay of resumedStays)
-    resumeStay(context, stay, schedule, lastParent);
+  for (const stay of resumedStays) resumeStay(context, stay, lastParent);
   const seriesId = context.createId();
   for (const handover of handovers) {
     createRecord(context, "calendar_event", {
