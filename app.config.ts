@@ -35,6 +35,8 @@ const config: ExpoConfig = {
   android: {
     package: "app.kinlog.mobile",
     allowBackup: false,
+    // Without it, a call ignores Bluetooth headsets on Android 12 and later.
+    permissions: ["android.permission.BLUETOOTH_CONNECT"],
     // Libraries declare these, and the app does not use them. See docs/security.md for the rest.
     blockedPermissions: [
       "android.permission.ACCESS_WIFI_STATE",
