@@ -1,5 +1,7 @@
 """English speech recognition with a local Moonshine model."""
 
+import os
+import re
 from collections.abc import Iterator
 from pathlib import Path
 from typing import Protocol
@@ -26,6 +28,14 @@ PAUSE_FRAME_COUNT = 25
 # Trailing silence resets the voice activity window, which would otherwise carry over to the next chunk.
 PADDING_SAMPLE_COUNT = SAMPLE_RATE_HZ
 
+MIN_PEAK_AMPLITUDE = 0.1
+MAX_GAIN = 30
+# Below 100, so that a tap on the phone does not count as the peak.
+PEAK_PERCENTILE = 99.9
+
+MIN_REPETITION_WORD_COUNT = 12
+MAX_MEAN_OCCURRENCES_PER_WORD = 3
+
 Samples = NDArray[np.float32]
 
 
@@ -39,16 +49,37 @@ class MoonshineRecognizer:
         """The name of `model_directory` selects the architecture, for example `base-en`."""
         self._model_directory = model_directory or get_model_path(BUNDLED_MODEL_NAME)
         self._architecture = string_to_model_arch(self._model_directory.name.removesuffix("-en"))
+        # ONNX Runtime's thread pool busy-waits, which triples CPU time on a loaded host.
+        os.environ.setdefault("MOONSHINE_ORT_SINGLE_THREAD", "1")
 
     def transcribe_samples(self, samples: Samples) -> str:
         # A Transcriber retains the end of its previous input, so recordings never share one.
         with Transcriber(self._model_directory, self._architecture, options=TRANSCRIBER_OPTIONS) as transcriber:
             words: list[str] = []
-            for chunk in split_at_pauses(samples):
+            for chunk in split_at_pauses(amplify_quiet_samples(samples)):
                 padded_chunk = np.pad(chunk, (0, PADDING_SAMPLE_COUNT))
                 for line in transcriber.transcribe_without_streaming(padded_chunk.tolist(), SAMPLE_RATE_HZ).lines:
-                    words.extend(line.text.split())
+                    if not is_hallucination(line.text):
+                        words.extend(line.text.split())
         return " ".join(words)
+
+
+def is_hallucination(segment_text: str) -> bool:
+    """For noise that passes voice activity detection, the model emits "You" or repeats one phrase."""
+    words = re.findall(r"[\w']+", segment_text.lower())
+    if len(words) < MIN_REPETITION_WORD_COUNT:
+        return words == ["you"]
+    return len(words) / len(set(words)) > MAX_MEAN_OCCURRENCES_PER_WORD
+
+
+def amplify_quiet_samples(samples: Samples) -> Samples:
+    """Voice activity detection drops words that are spoken quietly or far from the microphone."""
+    peak_amplitude = float(np.percentile(np.abs(samples), PEAK_PERCENTILE))
+    if not 0 < peak_amplitude < MIN_PEAK_AMPLITUDE:
+        return samples
+    gain = min(MIN_PEAK_AMPLITUDE / peak_amplitude, MAX_GAIN)
+    amplified_samples: Samples = np.clip(samples * gain, -1, 1)
+    return amplified_samples
 
 
 def split_at_pauses(samples: Samples) -> Iterator[Samples]:

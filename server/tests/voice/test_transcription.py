@@ -1,8 +1,9 @@
 import re
+from unittest.mock import Mock
 
 import numpy as np
 import pytest
-from moonshine_voice import MoonshineError, get_model_path
+from moonshine_voice import MoonshineError, Transcriber, get_model_path
 
 from dev.sample_audio import SPEECH_PATH, create_silence, encode_audio
 from kinlog.adapters.speech import MAX_CHUNK_SAMPLE_COUNT, SAMPLE_RATE_HZ, MoonshineRecognizer, split_at_pauses
@@ -53,10 +54,24 @@ def test_minute_without_pause_has_no_repeated_or_lost_word(speech_recognizer, sp
     assert split_words(transcript) == EXPECTED_TRANSCRIPT.split() * 3
 
 
+def test_quiet_speech_has_no_lost_word(speech_recognizer, speech_samples):
+    transcript = speech_recognizer.transcribe_samples(speech_samples * 0.002)
+
+    assert split_words(transcript) == EXPECTED_TRANSCRIPT.split()
+
+
 def test_silence_after_another_recording_has_no_text(speech_recognizer, speech_samples):
     speech_recognizer.transcribe_samples(speech_samples[: 3 * SAMPLE_RATE_HZ])
 
     assert speech_recognizer.transcribe_samples(create_silence(3)) == ""
+
+
+@pytest.mark.parametrize("segment_text", ["You", "And the" + " initial" * 20])
+def test_hallucinated_segment_is_dropped(monkeypatch, speech_recognizer, segment_text):
+    lines = [Mock(text="No, no, no, no."), Mock(text=segment_text)]
+    monkeypatch.setattr(Transcriber, "transcribe_without_streaming", Mock(return_value=Mock(lines=lines)))
+
+    assert speech_recognizer.transcribe_samples(create_silence(1)) == "No, no, no, no."
 
 
 def test_noise_has_no_speech(speech_recognizer, write_upload):
