@@ -56,10 +56,10 @@ export function MessageBubble({
       onLongPress={onLongPress}
     >
       {file &&
-        (getPreviewType(file.mime) === "image" ? (
+        (getPreviewType(file.mime) === "image" && !hasError ? (
           <FileThumbnail file={file} uri={thumbnailUri} style={styles.photo} />
         ) : (
-          <FileRow file={file} />
+          <FileRow file={file} thumbnailUri={thumbnailUri} />
         ))}
       {body !== "" && <Text>{body}</Text>}
       <Text variant="caption" color={hasError ? "error" : "textSecondary"}>
