@@ -11,7 +11,7 @@ import sqlalchemy.exc
 from fastapi import WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 
-from kinlog.auth.sessions import AuthenticatedUser, authenticate_token
+from kinlog.auth.sessions import AuthenticatedUser, TokenClaims, authenticate_claims
 from kinlog.calls.socket_handlers import CALL_TICK_SECONDS, CallSocketHandler
 from kinlog.conversations.socket_handlers import FRAME_HANDLERS
 from kinlog.core.errors import ApiError, ErrorCode, UnauthenticatedError, UnavailableError
@@ -40,18 +40,13 @@ async def receive_data(websocket: WebSocket) -> str | bytes:
     return data
 
 
-def authenticate_socket(runtime: Runtime, token: str) -> AuthenticatedUser:
-    with runtime.session_factory() as session:
-        return authenticate_token(session, runtime.settings, token)
-
-
 class Connection:
-    def __init__(self, websocket: WebSocket, runtime: Runtime, token: str, user: AuthenticatedUser) -> None:
+    def __init__(self, websocket: WebSocket, runtime: Runtime, user: AuthenticatedUser) -> None:
         self._id = uuid4()
         self._websocket = websocket
         self._runtime = runtime
-        self._token = token
         self._user = user
+        self._claims = TokenClaims(session_id=user.session_id, user_id=user.id)
         self._event_loop = asyncio.get_running_loop()
         self._events: asyncio.Queue[SocketEvent] = asyncio.Queue(MAX_QUEUED_EVENT_COUNT)
         self._has_dropped_events = False
@@ -100,7 +95,7 @@ class Connection:
         while True:
             event = await self._events.get()
             if isinstance(event, RevocationEvent):
-                await run_in_threadpool(authenticate_socket, self._runtime, self._token)
+                await run_in_threadpool(self._check_session)
             else:
                 await self._websocket.send_text(event.frame_json)
             if self._has_dropped_events and self._events.empty():
@@ -141,11 +136,15 @@ class Connection:
         except DATABASE_OUTAGE_ERRORS as error:
             logger.error("Database unavailable in %s: %s", hook.__name__, type(error).__name__)
 
+    def _check_session(self) -> None:
+        with self._runtime.session_factory() as session:
+            authenticate_claims(session, self._claims)
+
     def _handle_frame(self, data: str | bytes) -> None:
         current_time = self._runtime.clock.get_current_time()
         try:
             with self._runtime.session_factory() as session:
-                user = authenticate_token(session, self._runtime.settings, self._token)
+                user = authenticate_claims(session, self._claims)
                 self._enforce_frame_limit(current_time)
                 frame = parse_frame(CLIENT_FRAME_ADAPTER, data)
                 context = FrameContext(self._runtime, session, user, self._id, current_time, self._send_frame)

@@ -4,11 +4,13 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 
+from kinlog.auth.sessions import AuthenticatedUser, authenticate_token
 from kinlog.core.errors import ApiError, ErrorCode
 from kinlog.dependencies import RuntimeDependency
-from kinlog.realtime.connection import DATABASE_OUTAGE_ERRORS, Connection, authenticate_socket, receive_data
+from kinlog.realtime.connection import DATABASE_OUTAGE_ERRORS, Connection, receive_data
 from kinlog.realtime.frames import ErrorFrame
 from kinlog.realtime.parsing import AUTH_FRAME_ADAPTER, parse_frame
+from kinlog.runtime import Runtime
 
 AUTH_FRAME_TIMEOUT_SECONDS = 10
 
@@ -21,7 +23,7 @@ async def serve_socket(websocket: WebSocket, runtime: RuntimeDependency) -> None
     try:
         token = await receive_token(websocket)
         user = await run_in_threadpool(authenticate_socket, runtime, token)
-        await Connection(websocket, runtime, token, user).exchange_frames()
+        await Connection(websocket, runtime, user).exchange_frames()
     except* WebSocketDisconnect:
         pass
     except* ApiError as error_group:
@@ -39,6 +41,11 @@ async def receive_token(websocket: WebSocket) -> str:
         raise ApiError(
             ErrorCode.INVALID_FRAME, f"no auth frame within timeout_seconds={AUTH_FRAME_TIMEOUT_SECONDS}"
         ) from None
+
+
+def authenticate_socket(runtime: Runtime, token: str) -> AuthenticatedUser:
+    with runtime.session_factory() as session:
+        return authenticate_token(session, runtime.settings, token)
 
 
 async def close_with_error(websocket: WebSocket, error: ApiError) -> None:
