@@ -1,3 +1,5 @@
+import { endSession } from "@/services/api/generated";
+
 import { pushIncident, signInThroughApi } from "./support/account";
 import { getVisibleText, pressButton } from "./support/controls";
 import { test } from "./support/fixtures";
@@ -29,4 +31,8 @@ test("account screens", async ({ openDevice, account, apiUrl }) => {
   await page.reload();
   await getVisibleText(page, "Kinlog is locked").waitFor();
   await captureScreen(page, "account-locked");
+
+  await endSession({ client: account.client });
+  await getVisibleText(page, "This phone was signed out").waitFor();
+  await captureScreen(page, "account-revoked");
 });

@@ -70,7 +70,7 @@ async function pushSampleFamily(account: Account) {
 
 test("new account screens", async ({ openDevice, account }) => {
   const page = await openDevice(account);
-  await getVisibleText(page, "Everything is backed up").waitFor();
+  await getVisibleText(page, "Saved records are backed up").waitFor();
   await captureScreen(page, "home-empty");
 
   await openFamilyList(page, "Documents");

@@ -31,7 +31,10 @@ const test = base.extend<{
       await saveForm(firstDevice);
       await firstDevice.context().setOffline(false);
       await returnToHome(firstDevice);
-      await getVisibleText(firstDevice, "Everything is backed up").waitFor();
+      await getVisibleText(
+        firstDevice,
+        "Saved records are backed up",
+      ).waitFor();
 
       const secondDevice = await openDevice(account);
       await openList(secondDevice);

@@ -27,7 +27,7 @@ test("Insights and the PDF show the same totals for outcomes recorded offline", 
     "Average lateness: 35 minutes",
   ];
   const page = await openDevice(account);
-  await getVisibleText(page, "Everything is backed up").waitFor();
+  await getVisibleText(page, "Saved records are backed up").waitFor();
   await page.context().setOffline(true);
   await createPastSchedule(page);
   await pressButton(page, "Back");

@@ -10,7 +10,7 @@ import { captureScreen } from "./support/screenshots";
 
 test("backup screens", async ({ openDevice, account }) => {
   const page = await openDevice(account);
-  await pressButton(page, "Everything is backed up");
+  await pressButton(page, "Saved records are backed up");
   await captureScreen(page, "sync-done");
   await pressButton(page, "Back");
 

@@ -81,7 +81,7 @@ export function SyncStatusScreen(): ReactNode {
               hasSynced ? (
                 <EmptyState
                   icon="cloud-check-outline"
-                  title="Everything is backed up"
+                  title="Saved records are backed up"
                   message="Your saved records and files are in your account. Sign in on another phone to get them back."
                 />
               ) : (

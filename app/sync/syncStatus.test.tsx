@@ -64,7 +64,7 @@ test("reconnecting backs everything up", async () => {
 
   reconnectDevice();
 
-  expect(await screen.findByText("Everything is backed up")).toBeVisible();
+  expect(await screen.findByText("Saved records are backed up")).toBeVisible();
 });
 
 test("a record created and edited offline reaches the server after a restart", async () => {
@@ -75,7 +75,7 @@ test("a record created and edited offline reaches the server after a restart", a
   reconnectDevice();
 
   render(<App adapters={adapters} />);
-  await screen.findByText("Everything is backed up");
+  await screen.findByText("Saved records are backed up");
 
   expect(adapters.server.syncStore.findRecord(KEY_INFO_ID)).toMatchObject({
     label: "Allergies",
@@ -94,7 +94,7 @@ test("another user on the device neither sees nor sends pending records", async 
   });
 
   render(<App adapters={adapters} />);
-  await screen.findByText("Everything is backed up");
+  await screen.findByText("Saved records are backed up");
 
   expect(adapters.server.syncStore.findRecord(KEY_INFO_ID)).toBeUndefined();
 });
@@ -141,7 +141,9 @@ test("a database that fails to open is opened again on request", async () => {
 
   await pressButton("Try again");
 
-  expect(await screen.findByText("Everything is backed up")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Saved records are backed up"),
+  ).toBeOnTheScreen();
 });
 
 test("a failed migration shows an error and leaves the database unchanged", async () => {

@@ -18,7 +18,7 @@ const ICONS: Record<SyncSummary["state"], IconName> = {
 
 function getLabel({ state, unsyncedCount }: SyncSummary): string {
   if (state === "initial") return "Your records haven't loaded yet";
-  if (state === "synced") return "Everything is backed up";
+  if (state === "synced") return "Saved records are backed up";
   if (state === "syncing") return "Backing up…";
   return `${formatCount(unsyncedCount, "item")} ${state === "waiting" ? "waiting to back up" : "not backed up"}`;
 }
