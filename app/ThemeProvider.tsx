@@ -42,7 +42,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
         position="bottom-center"
         offset={TOAST_OFFSET_DP}
         toastOptions={{
-          style: { backgroundColor: colors.surface },
+          style: {
+            backgroundColor: colors.surface,
+            borderColor: colors.outline,
+            borderWidth: 1,
+          },
           titleStyle: { ...TYPOGRAPHY.label, color: colors.text },
           actionButtonStyle: styles.toastAction,
           actionButtonTextStyle: { ...TYPOGRAPHY.label, color: colors.primary },
