@@ -1,4 +1,10 @@
 import type { ReactNode } from "react";
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from "react-hook-form";
 
 import { Columns } from "./Columns";
 import { DateTimeField } from "./DateTimeField";
@@ -36,5 +42,32 @@ export function DateAndTimeFields({
         />
       </Columns>
     </Field>
+  );
+}
+
+type FormDateAndTimeFieldsProps<Values extends FieldValues, Output> = Omit<
+  DateAndTimeFieldsProps,
+  "value" | "errorMessage" | "onChange"
+> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, Date>;
+};
+
+export function FormDateAndTimeFields<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormDateAndTimeFieldsProps<Values, Output>): ReactNode {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <DateAndTimeFields
+      value={value}
+      errorMessage={fieldState.error?.message}
+      onChange={onChange}
+      {...fieldProps}
+    />
   );
 }

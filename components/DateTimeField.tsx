@@ -1,6 +1,12 @@
 import { set } from "date-fns";
 import { type ReactNode, useState } from "react";
 import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from "react-hook-form";
+import {
   Keyboard,
   type StyleProp,
   StyleSheet,
@@ -104,6 +110,33 @@ export function DateTimeField({
         />
       )}
     </Field>
+  );
+}
+
+type FormDateTimeFieldProps<Values extends FieldValues, Output> = Omit<
+  DateTimeFieldProps,
+  "value" | "errorMessage" | "onChange"
+> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, Date | null>;
+};
+
+export function FormDateTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormDateTimeFieldProps<Values, Output>): ReactNode {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <DateTimeField
+      value={value}
+      errorMessage={fieldState.error?.message}
+      onChange={onChange}
+      {...fieldProps}
+    />
   );
 }
 

@@ -2,8 +2,11 @@ import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 
 import { ChipSelect, FormChipSelect } from "@/components/ChipSelect";
-import { DateAndTimeFields } from "@/components/DateAndTimeFields";
-import { DateTimeField } from "@/components/DateTimeField";
+import {
+  DateAndTimeFields,
+  FormDateAndTimeFields,
+} from "@/components/DateAndTimeFields";
+import { FormDateTimeField } from "@/components/DateTimeField";
 import { FormScreen } from "@/components/FormScreen";
 import { Section } from "@/components/Section";
 import { FormTextField } from "@/components/TextField";
@@ -90,18 +93,7 @@ export function EventEditorScreen({
             />
           )}
         />
-        <Controller
-          control={control}
-          name="endsAt"
-          render={({ field, fieldState }) => (
-            <DateAndTimeFields
-              label="End"
-              value={field.value}
-              errorMessage={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <FormDateAndTimeFields control={control} name="endsAt" label="End" />
         {!event && (
           <FormChipSelect
             control={control}
@@ -111,18 +103,11 @@ export function EventEditorScreen({
           />
         )}
         {isRepeating && (
-          <Controller
+          <FormDateTimeField
             control={control}
             name="repeatUntil"
-            render={({ field, fieldState }) => (
-              <DateTimeField
-                label="Repeat until"
-                mode="date"
-                value={field.value}
-                errorMessage={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
+            label="Repeat until"
+            mode="date"
           />
         )}
       </Section>

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { Controller } from "react-hook-form";
 
 import { FormChipSelect } from "@/components/ChipSelect";
-import { DateAndTimeFields } from "@/components/DateAndTimeFields";
+import { FormDateAndTimeFields } from "@/components/DateAndTimeFields";
 import { FormScreen } from "@/components/FormScreen";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
@@ -52,17 +51,10 @@ export function OutcomeEditorScreen({
             options={listOptions(PARENT_LABELS)}
           />
           {outcome === "late" && (
-            <Controller
+            <FormDateAndTimeFields
               control={control}
               name="actualAt"
-              render={({ field, fieldState }) => (
-                <DateAndTimeFields
-                  label="Arrival"
-                  value={field.value}
-                  errorMessage={fieldState.error?.message}
-                  onChange={field.onChange}
-                />
-              )}
+              label="Arrival"
             />
           )}
         </Section>

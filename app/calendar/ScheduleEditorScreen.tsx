@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { Controller } from "react-hook-form";
 
 import { MonthGrid } from "@/components/calendar/MonthGrid";
 import { FormChipSelect } from "@/components/ChipSelect";
-import { DateAndTimeFields } from "@/components/DateAndTimeFields";
-import { DateTimeField } from "@/components/DateTimeField";
+import { FormDateAndTimeFields } from "@/components/DateAndTimeFields";
+import { FormDateTimeField } from "@/components/DateTimeField";
 import { FormScreen } from "@/components/FormScreen";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
@@ -49,30 +48,16 @@ export function ScheduleEditorScreen({
         </Text>
       </Section>
       <Section title="When">
-        <Controller
+        <FormDateAndTimeFields
           control={control}
           name="firstHandoverAt"
-          render={({ field, fieldState }) => (
-            <DateAndTimeFields
-              label="First handover"
-              value={field.value}
-              errorMessage={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
+          label="First handover"
         />
-        <Controller
+        <FormDateTimeField
           control={control}
           name="repeatUntil"
-          render={({ field, fieldState }) => (
-            <DateTimeField
-              label="Repeat until"
-              mode="date"
-              value={field.value}
-              errorMessage={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
+          label="Repeat until"
+          mode="date"
         />
       </Section>
       <Section title="Who">
