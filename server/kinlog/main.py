@@ -1,3 +1,5 @@
+import gc
+
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 
@@ -63,6 +65,8 @@ def create_api() -> FastAPI:
 def create_app(runtime: Runtime) -> FastAPI:
     app = create_api()
     app.state.runtime = runtime
+    # Without this, each full garbage collection pauses requests to scan every imported module's objects.
+    gc.freeze()
     return app
 
 
