@@ -1,16 +1,15 @@
 """Maps exceptions to `{code, detail}` responses."""
 
-import errno
 import logging
 
-import sqlalchemy.exc
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
-from kinlog.core.errors import ApiError, ErrorCode
+from kinlog.core.database import DATABASE_OUTAGE_ERRORS
+from kinlog.core.errors import ApiError, ErrorCode, is_storage_full_error
 
 ERROR_CODES_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.REQUEST_TOO_LARGE}
 
@@ -40,15 +39,16 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_client_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
         return build_error_response(400, ErrorCode.INVALID_REQUEST, "client disconnected during the request body")
 
-    @app.exception_handler(sqlalchemy.exc.OperationalError)
-    @app.exception_handler(sqlalchemy.exc.TimeoutError)
     async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
         logger.error("Database unavailable: %s", type(error).__name__)
         return build_error_response(503, ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable")
 
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_outage)
+
     @app.exception_handler(OSError)
     async def handle_full_storage(_request: Request, error: OSError) -> JSONResponse:
-        if error.errno not in (errno.ENOSPC, errno.EDQUOT):
+        if not is_storage_full_error(error):
             raise error
         logger.error("STORAGE_DIRECTORY has no free space")
         return build_error_response(507, ErrorCode.STORAGE_FULL, "storage volume has no free space")

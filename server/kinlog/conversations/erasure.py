@@ -11,10 +11,10 @@ from kinlog.models.conversations import Conversation, ConversationFile, Conversa
 def erase_abandoned_conversations(session: Session, storage: FileStorage, user_id: UUID) -> None:
     """Erase each conversation of `user_id` whose members both have `erased_at`.
 
-    Call it in the transaction that sets `erased_at`. Files go first, so that a retry after a crash finds their rows.
+    Call it after `erased_at` is committed. Files go first, so that a retry after a crash finds their rows.
     """
     for candidate in list_conversations(session, user_id):
-        # When both members are erased concurrently, the lock lets the later transaction see the earlier one.
+        # When both members are erased concurrently, the lock lets only one transaction delete the conversation.
         conversation = get_conversation(session, user_id, candidate.id, lock=True)
         if all(member.user.erased_at for member in conversation.members):
             storage.delete_directory(f"conversations/{conversation.id}")

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.orm import Session
 
 from kinlog.core.errors import NotFoundError
@@ -19,11 +19,6 @@ def get_uploaded_file(session: Session, conversation_id: UUID, uploader_id: UUID
     if file is None:
         raise NotFoundError(f"attachment_id={file_id} was not uploaded to conversation_id={conversation_id}")
     return file
-
-
-def sum_uploaded_bytes(session: Session, uploader_id: UUID) -> int:
-    statement = select(func.sum(ConversationFile.size_bytes)).where(ConversationFile.uploader_id == uploader_id)
-    return session.scalar(statement) or 0
 
 
 def delete_unsent_file_rows(session: Session, current_time: datetime) -> Sequence[ConversationFile]:

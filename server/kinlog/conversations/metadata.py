@@ -1,28 +1,22 @@
 """Copies an upload without the metadata that can hold a location, and rejects a file for which that fails."""
 
-import re
 import shutil
 from pathlib import Path
 
 import av
-import filetype
 from PIL import Image, ImageOps, ImageSequence
-from pillow_heif import is_supported as is_heif
 from pillow_heif import register_heif_opener
 from pypdf import PdfWriter
 
-from kinlog.core.errors import ErrorCode, InvalidRequestError
-from kinlog.exports.gps_detection import has_gps_position
+from kinlog.core.errors import ErrorCode, InvalidRequestError, is_storage_full_error
+from kinlog.files.gps_detection import has_gps_position
+from kinlog.files.mime_detection import detect_mime
 from kinlog.pdf.embedded_metadata import remove_embedded_metadata
 
-HEADER_BYTE_COUNT = 8192
-BINARY_BYTE_PATTERN = re.compile(rb"[\x00-\x08\x0e-\x1f]")
 IMAGE_FORMATS = ["JPEG", "PNG", "HEIF", "AVIF", "WEBP", "GIF", "TIFF"]
 ANIMATED_FORMATS = {"GIF", "PNG", "WEBP"}
 MAX_PIXEL_COUNT = 80_000_000
 JPEG_QUALITY = 92
-# The types of the first box of an MP4, QuickTime or HEIF file. `filetype` knows only some of their brands.
-ISO_MEDIA_BOX_TYPES = {b"ftyp", b"moov", b"mdat", b"wide", b"free"}
 # The demuxer is explicit, because FFmpeg's probe also accepts playlists that refer to other files and URLs.
 DEMUXER_AND_MUXER_BY_MIME = {
     "video/mp4": ("mov", "mp4"),
@@ -44,13 +38,13 @@ register_heif_opener()
 
 
 def copy_without_metadata(source_path: Path, output_path: Path) -> str:
-    """Return the media type of the copy. The type comes from the content, never from the name."""
+    """Return the media type of the copy."""
     mime = detect_mime(source_path)
     try:
         output_mime = convert_file(source_path, output_path, mime)
     except Exception as error:
         # Decoders raise many exception types on damaged input. An operating system error is not the file's fault.
-        if type(error) is OSError and error.errno:
+        if is_storage_full_error(error) or (type(error) is OSError and error.errno):
             raise
         raise InvalidRequestError(
             ErrorCode.FILE_UNREADABLE, f"metadata removal for mime={mime} failed with {type(error).__name__}"
@@ -73,23 +67,6 @@ def convert_file(source_path: Path, output_path: Path, mime: str) -> str:
     else:
         shutil.copyfile(source_path, output_path)
     return mime
-
-
-def detect_mime(path: Path) -> str:
-    with path.open("rb") as file:
-        header = file.read(HEADER_BYTE_COUNT)
-    # `filetype` reports a 3GP file with a compatible MP4 brand as MP4, whose muxer rejects its codecs.
-    if header[4:11] == b"ftyp3gp":
-        return "video/3gpp"
-    mime = str(filetype.guess_mime(header) or "")
-    # Text can start with the signature of a media format, such as "GIF" or "BM".
-    if not BINARY_BYTE_PATTERN.search(header) and not mime.startswith("application/"):
-        return "text/plain"
-    if mime:
-        return mime
-    if header[4:8] in ISO_MEDIA_BOX_TYPES:
-        return "image/heif" if is_heif(header) else "video/mp4"
-    return "application/octet-stream"
 
 
 def reencode_image(source_path: Path, output_path: Path) -> str:

@@ -7,9 +7,9 @@ from sqlalchemy.orm import Session
 
 from kinlog.adapters.storage import compute_file_digest
 from kinlog.auth.sessions import AuthenticatedUser
-from kinlog.conversations.files import sum_uploaded_bytes
 from kinlog.conversations.metadata import copy_without_metadata
-from kinlog.exports.file_names import add_content_extension, sanitize_file_name
+from kinlog.core.coordinates import remove_coordinates
+from kinlog.files.file_names import add_content_extension, sanitize_file_name
 from kinlog.files.quota import check_storage_quota
 from kinlog.files.service import check_content_length
 from kinlog.models.conversations import ConversationFile
@@ -23,7 +23,8 @@ def build_file_name(uploaded_name: str, mime: str) -> str:
     # Apple's Voice Memos names each M4A file after the street address at which it was recorded.
     if mime == "audio/mp4":
         return "Recording.m4a"
-    return add_content_extension(sanitize_file_name(uploaded_name), mime)
+    # GPS camera apps put the position in the name.
+    return add_content_extension(sanitize_file_name(remove_coordinates(uploaded_name)), mime)
 
 
 def store_upload(
@@ -43,8 +44,7 @@ def store_upload(
             mime = copy_without_metadata(source_path, output_path)
         digest = compute_file_digest(output_path)
         check_content_length(digest.size_bytes)
-        conversation_bytes = sum_uploaded_bytes(session, user.id) + digest.size_bytes
-        check_storage_quota(session, runtime.settings, user.workspace_id, conversation_bytes)
+        check_storage_quota(session, runtime.settings, user.workspace_id, digest.size_bytes)
 
         file = ConversationFile(
             id=uuid4(),

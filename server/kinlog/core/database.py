@@ -1,3 +1,5 @@
+import psycopg
+import sqlalchemy.exc
 from sqlalchemy import Engine, create_engine
 from sqlalchemy.orm import Session, sessionmaker
 
@@ -5,6 +7,8 @@ SessionFactory = sessionmaker[Session]
 
 POOL_SIZE = 20
 MAX_OVERFLOW = 20
+# SQLAlchemy does not wrap the errors of a COPY, which uses the driver's connection.
+DATABASE_OUTAGE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError, psycopg.OperationalError)
 
 
 def create_database_engine(database_url: str) -> Engine:

@@ -1,3 +1,4 @@
+import errno
 from enum import StrEnum, auto
 
 
@@ -97,3 +98,7 @@ class RateLimitedError(ApiError):
 
 class UnavailableError(ApiError):
     status_code = 503
+
+
+def is_storage_full_error(error: Exception) -> bool:
+    return isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT)

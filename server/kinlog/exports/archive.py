@@ -15,7 +15,7 @@ from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 from pydantic_core import to_json
 
 from kinlog.adapters.storage import FileDigest, FileStorage, compute_file_digest
-from kinlog.exports.file_names import (
+from kinlog.files.file_names import (
     add_content_extension,
     replace_unprintable_characters,
     sanitize_file_name,

@@ -3,8 +3,8 @@
 from kinlog.adapters.storage import FileStorage
 from kinlog.core.errors import NotFoundError
 from kinlog.exports.archive import OmissionReason, SourceFile, open_archive
-from kinlog.exports.gps_detection import has_gps_position
 from kinlog.exports.schemas import BundleRequest, ReportOriginal
+from kinlog.files.gps_detection import has_gps_position
 from kinlog.jobs.progress import iterate_with_progress
 from kinlog.jobs.service import JobContext
 from kinlog.models.reports import Report

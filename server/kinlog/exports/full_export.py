@@ -9,8 +9,8 @@ from kinlog.conversations.service import list_conversations
 from kinlog.exports import conversation_entries, workspace_entries
 from kinlog.exports.archive import ArchiveWriter, open_archive
 from kinlog.exports.bundle import describe_report_file
-from kinlog.exports.file_names import sanitize_file_name
 from kinlog.exports.schemas import ExportRequest
+from kinlog.files.file_names import sanitize_file_name
 from kinlog.jobs.progress import iterate_with_progress, scale_progress
 from kinlog.jobs.service import JobContext
 from kinlog.models.accounts import User, Workspace

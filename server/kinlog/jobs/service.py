@@ -1,6 +1,5 @@
 """The state machine that reports and exports share: pending -> processing -> done or failed."""
 
-import errno
 import logging
 import traceback
 from collections.abc import Callable
@@ -14,7 +13,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from kinlog.adapters.storage import compute_file_digest
-from kinlog.core.errors import ApiError, ErrorCode, NotFoundError
+from kinlog.core.errors import ApiError, ErrorCode, NotFoundError, is_storage_full_error
 from kinlog.models.jobs import FileJob, JobState
 from kinlog.runtime import Runtime
 
@@ -132,7 +131,7 @@ def store_failure(runtime: Runtime, claimed_job: FileJob, error_code: ErrorCode)
 def get_error_code(error: Exception) -> ErrorCode:
     if isinstance(error, ApiError):
         return error.code
-    if isinstance(error, OSError) and error.errno == errno.ENOSPC:
+    if is_storage_full_error(error):
         return ErrorCode.STORAGE_FULL
     return ErrorCode.JOB_FAILED
 

@@ -7,9 +7,9 @@ from pathlib import Path
 from subprocess import SubprocessError
 from uuid import uuid4
 
-import filetype
 from PIL import Image
 
+from kinlog.files.mime_detection import TEXT_MIME, UNKNOWN_MIME, detect_mime
 from kinlog.pdf import flattening
 from kinlog.pdf.exhibit_images import decode_image, has_several_frames, write_image_pages
 from kinlog.pdf.processes import run_module
@@ -43,7 +43,9 @@ def convert_file(source_path: Path, declared_mime: str, work_directory: Path) ->
     if not source_path.exists():
         logger.error("Stored file name=%s is missing", source_path.name)
         return ConvertedFile(warning=UNREADABLE_WARNING)
-    mime = filetype.guess_mime(source_path) or declared_mime
+    detected_mime = detect_mime(source_path)
+    # A damaged photo or PDF has no signature, and must be reported as damaged.
+    mime = declared_mime if detected_mime in (TEXT_MIME, UNKNOWN_MIME) else detected_mime
     output_stem = work_directory / str(uuid4())
     if mime == "application/pdf":
         return convert_pdf(source_path, output_stem.with_suffix(".pdf"))

@@ -9,6 +9,8 @@ from pathlib import Path
 from types import ModuleType
 from typing import TypeVar
 
+from kinlog.core.errors import is_storage_full_error
+
 PACKAGE_PARENT_DIRECTORY = Path(__file__).parents[2]
 PROCESS_TIMEOUT_SECONDS = 180
 MAX_CONCURRENCY = min(4, os.cpu_count() or 1)
@@ -41,7 +43,7 @@ def exit_on_full_disk() -> Iterator[None]:
     try:
         yield
     except OSError as error:
-        if error.errno == errno.ENOSPC:
+        if is_storage_full_error(error):
             sys.exit(errno.ENOSPC)
         raise
 

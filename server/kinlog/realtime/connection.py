@@ -7,13 +7,13 @@ from datetime import datetime, timedelta
 from uuid import uuid4
 
 import anyio
-import sqlalchemy.exc
 from fastapi import WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 
 from kinlog.auth.sessions import AuthenticatedUser, TokenClaims, authenticate_claims
 from kinlog.calls.socket_handlers import CALL_TICK_SECONDS, CallSocketHandler
 from kinlog.conversations.socket_handlers import FRAME_HANDLERS
+from kinlog.core.database import DATABASE_OUTAGE_ERRORS
 from kinlog.core.errors import ApiError, ErrorCode, UnauthenticatedError, UnavailableError
 from kinlog.core.schemas import ApiModel
 from kinlog.rate_limits.service import RateLimit
@@ -27,7 +27,6 @@ FRAMES_PER_CONNECTION = RateLimit("frames_per_connection", max_count=600, window
 MAX_QUEUED_EVENT_COUNT = 1000
 # Bounds how long a revoked session receives frames when its RevocationEvent is lost.
 IDLE_AUTHENTICATION_INTERVAL_SECONDS = 60
-DATABASE_OUTAGE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError)
 
 logger = logging.getLogger(__name__)
 

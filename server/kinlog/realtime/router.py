@@ -5,9 +5,10 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 
 from kinlog.auth.sessions import AuthenticatedUser, authenticate_token
+from kinlog.core.database import DATABASE_OUTAGE_ERRORS
 from kinlog.core.errors import ApiError, ErrorCode
 from kinlog.dependencies import RuntimeDependency
-from kinlog.realtime.connection import DATABASE_OUTAGE_ERRORS, Connection, receive_data
+from kinlog.realtime.connection import Connection, receive_data
 from kinlog.realtime.frames import ErrorFrame
 from kinlog.realtime.parsing import AUTH_FRAME_ADAPTER, parse_frame
 from kinlog.runtime import Runtime

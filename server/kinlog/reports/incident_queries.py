@@ -118,7 +118,7 @@ def load_documents(session: Session, workspace_id: UUID) -> dict[UUID, CitedDocu
 
 
 def load_name_redactor(session: Session, workspace_id: UUID, parent_names: Sequence[str]) -> NameRedactor:
-    """Cover every child of the workspace, deleted or not, and the names that they had in any revision."""
+    """Cover every child of the workspace, deleted or not, and the names that they had in any incident version."""
     children = session.scalars(select(Child).filter_by(workspace_id=workspace_id).order_by(Child.created_at, Child.id))
     names_by_child_id = {child.id: [child.name] for child in children}
     snapshot = IncidentRevision.snapshot
@@ -129,5 +129,11 @@ def load_name_redactor(session: Session, workspace_id: UUID, parent_names: Seque
     ):
         for child_id, name in zip(child_ids, child_names, strict=True):
             names_by_child_id.setdefault(UUID(child_id), []).append(name)
+    for names_at_receipt in session.scalars(
+        select(Incident.reference_names).filter_by(workspace_id=workspace_id).distinct()
+    ):
+        for child_id, names in names_by_child_id.items():
+            if child_id.hex in names_at_receipt:
+                names.append(names_at_receipt[child_id.hex])
     contact_names = session.scalars(select(Contact.name).filter_by(workspace_id=workspace_id))
     return NameRedactor(list(names_by_child_id.values()), [*parent_names, *contact_names])

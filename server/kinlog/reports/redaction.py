@@ -1,7 +1,7 @@
 from dataclasses import dataclass, field
 
+from kinlog.core.coordinates import remove_coordinates
 from kinlog.reports.initials import NameRedactor
-from kinlog.reports.locations import remove_coordinates
 
 
 @dataclass(frozen=True)

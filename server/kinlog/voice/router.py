@@ -4,10 +4,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Form, UploadFile
 
-from kinlog.core.errors import ContentTooLargeError, ErrorCode
 from kinlog.core.schemas import Timestamp, TimeZoneName
 from kinlog.dependencies import CurrentTime, CurrentUser, DatabaseSession, RuntimeDependency
-from kinlog.models.attachments import MAX_FILE_SIZE_BYTES
+from kinlog.files.service import check_content_length
 from kinlog.rate_limits.service import RateLimit
 from kinlog.voice import service
 from kinlog.voice.schemas import VoiceJobResponse
@@ -29,8 +28,7 @@ def create_voice_job(
     current_time: CurrentTime,
 ) -> VoiceJobResponse:
     runtime.rate_limiter.enforce_limit(session, VOICE_JOBS_PER_USER, user.id, current_time)
-    if audio.size is not None and audio.size > MAX_FILE_SIZE_BYTES:
-        raise ContentTooLargeError(ErrorCode.FILE_TOO_LARGE, f"audio size={audio.size} exceeds {MAX_FILE_SIZE_BYTES}")
+    check_content_length(audio.size or 0)
     job = service.create_job(session, user.workspace_id, recorded_at, time_zone, current_time)
     session.commit()
     # The row is committed first, so that a crash leaves no audio file that the purge cannot find.

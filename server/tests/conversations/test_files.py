@@ -62,6 +62,12 @@ def test_voice_memo_loses_the_address_in_its_name(send_file):
     assert attachment["fileName"] == "Recording.m4a"
 
 
+def test_photo_loses_the_coordinates_in_its_name(send_file):
+    attachment = send_file(build_located_photo("JPEG"), "GPS_40.71280_-74.00600.jpg")
+
+    assert attachment["fileName"] == "GPS_[coordinates not shown].jpg"
+
+
 def test_oversized_file_is_rejected(owner_client, conversation_id):
     response = upload_conversation_file(owner_client, conversation_id, bytes(MAX_FILE_SIZE_BYTES + 1))
 
@@ -73,6 +79,13 @@ def test_uploads_count_towards_the_storage_quota(owner_client, conversation_id, 
     upload_conversation_file(owner_client, conversation_id, b"123456").raise_for_status()
 
     assert upload_conversation_file(owner_client, conversation_id, b"123456").json()["code"] == "storage_quota_exceeded"
+
+
+def test_earlier_upload_counts_once_towards_the_storage_quota(owner_client, conversation_id, settings):
+    settings.storage_quota_bytes = 12
+    upload_conversation_file(owner_client, conversation_id, b"123456").raise_for_status()
+
+    assert upload_conversation_file(owner_client, conversation_id, b"123456").status_code == 200
 
 
 def test_unsent_file_is_hidden_from_the_other_member(coparent_client, unsent_file_id):

@@ -8,6 +8,7 @@ from PIL import Image
 
 from tests.account.owner_data import VOICE_UPLOAD
 from tests.conversations.builders import upload_conversation_file
+from tests.conversations.media import build_located_video
 from tests.pdf.builders import encode_image
 from tests.sync.builders import (
     create_attachment,
@@ -81,10 +82,11 @@ def test_records_still_sync(owner_client, fill_storage):
 
 
 @pytest.mark.parametrize("free_bytes", [0, 4096])
-def test_conversation_upload_is_rejected(owner_client, conversation_id, fill_storage, free_bytes):
+@pytest.mark.parametrize("content", [encode_image(), build_located_video("mp4")], ids=["photo", "video"])
+def test_conversation_upload_is_rejected(owner_client, conversation_id, fill_storage, content, free_bytes):
     fill_storage(free_bytes)
 
-    response = upload_conversation_file(owner_client, conversation_id, encode_image(), "photo.jpg")
+    response = upload_conversation_file(owner_client, conversation_id, content)
 
     assert response.json()["code"] == "storage_full"
 

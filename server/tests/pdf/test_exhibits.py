@@ -6,7 +6,7 @@ from pypdf.annotations import Rectangle, Text
 from pypdf.generic import ArrayObject, DictionaryObject, NameObject, RectangleObject
 
 from kinlog.pdf.blocks import ExhibitPageBlock
-from kinlog.pdf.exhibits import ANNOTATIONS_WARNING, FRAMES_WARNING, convert_file, convert_pdf
+from kinlog.pdf.exhibits import ANNOTATIONS_WARNING, FRAMES_WARNING, UNPRINTABLE_WARNING, convert_file, convert_pdf
 from tests.pdf.builders import (
     GPS_AREA_NAME,
     create_pdf_writer,
@@ -76,6 +76,14 @@ def test_photo_is_upright(convert_image, orientation, transposition):
 
 def test_heic_keeps_its_colours(convert_image):
     assert convert_image(encode_image(image_format="HEIF")).getpixel((4, 4)) == RED
+
+
+def test_heif_with_an_uncommon_brand_is_printed(convert_content):
+    assert len(convert_content(encode_image(image_format="HEIF").replace(b"heic", b"heix")).pages) == 1
+
+
+def test_text_that_starts_like_an_image_is_not_reported_as_damaged(convert_content):
+    assert convert_content(b"GIFT LIST").warning == UNPRINTABLE_WARNING
 
 
 def test_cmyk_keeps_its_colours(convert_image):

@@ -1,6 +1,6 @@
 import pytest
 
-from kinlog.reports.locations import COORDINATES_PLACEHOLDER, remove_coordinates
+from kinlog.core.coordinates import COORDINATES_PLACEHOLDER, remove_coordinates
 
 
 @pytest.mark.parametrize(
@@ -12,6 +12,7 @@ from kinlog.reports.locations import COORDINATES_PLACEHOLDER, remove_coordinates
         ("At ", "40°42'46.1\"N 74°00'21.6\"W", " now"),
         ("At ", "40°42\u201946\u201dN, 74°0\u201921\u201dW", " now"),
         ("Bei ", "52,5200066, 13,4049540", " jetzt"),
+        ("IMG_", "40.7128N_74.0060W", "_1.jpg"),
         ("Lat: ", "40.7128 Long: -74.0060", ""),
         ("https://maps.example/@", "40.7128,-74.006", ",17z"),
         ("https://maps.example/?ll=", "52.5200%2C13.4049", "&q=Pin"),

@@ -141,3 +141,11 @@ def test_initials_replace_the_former_name_of_a_renamed_child(owner_client, gener
     update_record(owner_client, "child", child_id, name="Olivia")
 
     assert "O. was upset" in generate_report(useChildInitials=True, **build_period("2026-01-01", None)).text
+
+
+def test_initials_replace_the_former_name_in_an_unedited_incident(owner_client, generate_report):
+    child_id = create_record(owner_client, "child", name="Livvy")["id"]
+    create_incident(owner_client, childIds=[child_id], notes="Livvy was upset")
+    update_record(owner_client, "child", child_id, name="Olivia")
+
+    assert "O. was upset" in generate_report(useChildInitials=True).text

@@ -12,7 +12,7 @@ import zlib
 from collections.abc import Iterator
 from contextlib import suppress
 from itertools import islice
-from zipfile import ZIP_DEFLATED, BadZipFile, ZipFile
+from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile
 
 from kinlog.models.attachments import MAX_FILE_SIZE_BYTES
 
@@ -45,12 +45,20 @@ PDF_STREAM_START_PATTERN = re.compile(rb"/(?:DCTDecode|XML).{0,500}?stream\s+", 
 # These bound the time and memory that a malformed file can take.
 MAX_BLOCK_COUNT = 1000
 MAX_BLOCK_BYTES = 256 * 1024
-MAX_DECODED_BYTES = 4 * MAX_FILE_SIZE_BYTES
+MAX_DECODED_BYTES = 5 * MAX_FILE_SIZE_BYTES
 MAX_IFD_ENTRY_COUNT = 256
+MAX_NESTING_DEPTH = 4
 
 
 def has_gps_position(content: bytes) -> bool:
-    return has_gps_signature(content) or any(map(has_gps_signature, iterate_decoded_blocks(content)))
+    decoded_bytes = 0
+    for block in islice(iterate_nested_blocks(content, MAX_NESTING_DEPTH), MAX_BLOCK_COUNT):
+        if has_gps_signature(block):
+            return True
+        decoded_bytes += len(block)
+        if decoded_bytes > MAX_DECODED_BYTES:
+            break
+    return False
 
 
 def has_gps_signature(content: bytes) -> bool:
@@ -80,22 +88,22 @@ def read_ifd(exif: memoryview, byte_order: str, offset: int) -> dict[int, int]:
     return {tag: value_offset for tag, _type, _count, value_offset in struct.iter_unpack(f"{byte_order}HHII", entries)}
 
 
+def iterate_nested_blocks(content: bytes, max_depth: int) -> Iterator[bytes]:
+    """Yield `content`, then what is encoded in it, such as a photo in a DOCX in a ZIP."""
+    yield content
+    if max_depth > 0:
+        for block in iterate_decoded_blocks(content):
+            yield from iterate_nested_blocks(block, max_depth - 1)
+
+
 def iterate_decoded_blocks(content: bytes) -> Iterator[bytes]:
     """Yield what a PNG, a PDF or a ZIP-based document, such as DOCX, holds in compressed form."""
     if content.startswith(PNG_SIGNATURE):
-        blocks = iterate_png_text_chunks(content)
+        yield from iterate_png_text_chunks(content)
     elif content.startswith(ZIP_SIGNATURE):
-        blocks = iterate_zip_entries(content)
+        yield from iterate_zip_entries(content)
     elif PDF_SIGNATURE in content[:MAX_PDF_SIGNATURE_OFFSET]:
-        blocks = iterate_pdf_stream_headers(content)
-    else:
-        return
-    decoded_bytes = 0
-    for block in islice(blocks, MAX_BLOCK_COUNT):
-        yield block
-        decoded_bytes += len(block)
-        if decoded_bytes > MAX_DECODED_BYTES:
-            return
+        yield from iterate_pdf_stream_headers(content)
 
 
 def iterate_png_text_chunks(content: bytes) -> Iterator[bytes]:
@@ -125,7 +133,7 @@ def iterate_zip_entries(content: bytes) -> Iterator[bytes]:
     # RuntimeError is an encrypted entry or an unsupported ZIP feature.
     with suppress(BadZipFile, EOFError, RuntimeError, ValueError, zlib.error), ZipFile(io.BytesIO(content)) as zip_file:
         for entry_info in zip_file.infolist():
-            if entry_info.compress_type == ZIP_DEFLATED:
+            if entry_info.file_size and entry_info.compress_type in (ZIP_STORED, ZIP_DEFLATED):
                 with zip_file.open(entry_info) as entry:
                     # A video's metadata can be at its end.
                     yield entry.read(MAX_FILE_SIZE_BYTES)

@@ -1,7 +1,7 @@
 import base64
 import io
 import zlib
-from zipfile import ZIP_DEFLATED, ZipFile
+from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
 import av
 import pillow_heif
@@ -10,7 +10,7 @@ from PIL import Image
 from PIL.ExifTags import GPS
 from PIL.PngImagePlugin import PngInfo
 
-from kinlog.exports.gps_detection import has_gps_position
+from kinlog.files.gps_detection import has_gps_position
 from tests.exports.builders import POSITION, build_exif, encode_gps_image
 from tests.pdf.builders import encode_image
 
@@ -31,11 +31,15 @@ def encode_video(container_format, metadata, options=None):
     return buffer.getvalue()
 
 
-def encode_docx(photo):
+def encode_zip(entry_name, content, compression=ZIP_DEFLATED):
     buffer = io.BytesIO()
-    with ZipFile(buffer, "w", ZIP_DEFLATED) as zip_file:
-        zip_file.writestr("word/media/image1.jpeg", photo)
+    with ZipFile(buffer, "w", compression) as zip_file:
+        zip_file.writestr(entry_name, content)
     return buffer.getvalue()
+
+
+def encode_docx(photo):
+    return encode_zip("word/media/image1.jpeg", photo)
 
 
 def encode_png_with_raw_profile():
@@ -104,6 +108,14 @@ def test_position_at_the_end_of_a_large_zip_entry_is_detected():
 
 def test_position_of_photo_inside_docx_is_detected():
     assert has_gps_position(encode_docx(encode_gps_image()))
+
+
+@pytest.mark.parametrize("compression", [ZIP_DEFLATED, ZIP_STORED])
+@pytest.mark.parametrize(
+    "content", [encode_docx(encode_gps_image()), encode_png_with_raw_profile()], ids=["docx", "png"]
+)
+def test_compressed_position_inside_a_zip_entry_is_detected(content, compression):
+    assert has_gps_position(encode_zip("evidence", content, compression))
 
 
 @pytest.mark.parametrize("container_format", ["mp4", "mov", "matroska"])

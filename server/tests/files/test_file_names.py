@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from kinlog.exports.file_names import add_content_extension, sanitize_file_name
+from kinlog.files.file_names import add_content_extension, sanitize_file_name
 
 
 @pytest.mark.parametrize(

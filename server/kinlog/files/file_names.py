@@ -4,6 +4,8 @@ import mimetypes
 import re
 import unicodedata
 
+from kinlog.files.mime_detection import UNKNOWN_MIME
+
 MAX_STEM_BYTES = 100
 # Control, format (such as U+202E), surrogate, unassigned and line separator characters.
 UNPRINTABLE_CATEGORIES = {"Cc", "Cf", "Cs", "Cn", "Zl", "Zp"}
@@ -12,7 +14,6 @@ WINDOWS_DEVICE_NAME_PATTERN = re.compile(r"(con|prn|aux|nul|com\d|lpt\d) *(\.|$)
 EXTENSION_PATTERN = re.compile(r"\.[A-Za-z0-9]{1,8}\Z")
 # Python's built-in table, without the machine's mime.types files.
 MIME_TYPES = mimetypes.MimeTypes()
-UNKNOWN_MIME = "application/octet-stream"
 
 
 def replace_unprintable_characters(text: str) -> str:
