@@ -59,10 +59,10 @@ def run_server(arguments: argparse.Namespace, settings: Settings) -> None:
         seed_database(runtime)
         print(f"API: {settings.public_url}")
         print(f"Test logins: {', '.join(TEST_LOGINS)}. Sign-in codes are printed here.", flush=True)
-    job_queue.start_threads(runtime)
     configure_logging()
     logging.getLogger("kinlog.middleware").disabled = not arguments.access_log
-    uvicorn.run(create_dev_app(runtime, mailer), host=arguments.host, port=arguments.port, log_config=None)
+    with job_queue.run_threads(runtime):
+        uvicorn.run(create_dev_app(runtime, mailer), host=arguments.host, port=arguments.port, log_config=None)
 
 
 def main() -> None:

@@ -10,7 +10,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.mutations import MutationJson, build_attachment_mutation, build_mutation
-from dev.seed.pictures import draw_building_photo, draw_chat_screenshot, draw_scanned_pdf
+from dev.seed.sample_files import draw_building_photo, draw_chat_screenshot, draw_scanned_pdf
 from dev.seed.sample_incidents import SAMPLE_INCIDENTS, SampleIncident
 from kinlog.files.service import mark_uploaded
 from kinlog.models.accounts import User, Workspace

@@ -41,21 +41,21 @@ def render_pdf(
 ) -> int:
     """Write the PDF to `output_path` and return its page count."""
     parts = split_into_parts(blocks)
-    is_whole = len(parts) == 1
+    is_single_part = len(parts) == 1
 
     def compile_part(index: int, page_numbers_by_anchor: dict[str, int]) -> Path:
         data = {
             "setup": page_setup,
             "blocks": parts[index],
             "is_first_part": index == 0,
-            "is_whole": is_whole,
+            "is_single_part": is_single_part,
             "page_numbers_by_anchor": page_numbers_by_anchor,
         }
-        return compile_data(work_directory / "document.typ", f"part-{index}", data, is_tagged=is_whole)
+        return compile_data(work_directory / "document.typ", f"part-{index}", data, is_tagged=is_single_part)
 
     part_paths = map_concurrently(lambda index: compile_part(index, {}), range(len(parts)), report_progress)
     pagination = read_pagination(part_paths)
-    if is_whole:
+    if is_single_part:
         part_paths[0].replace(output_path)
         return pagination.page_count
 

@@ -86,19 +86,19 @@ def list_name_forms(words: tuple[str, ...]) -> list[tuple[str, ...]]:
     return [words[:1], *((words[0], word) for word in words[1:]), words]
 
 
-def count_name_bearers(names_by_person: Iterable[Sequence[tuple[str, ...]]]) -> Counter[str]:
+def count_people_by_name(names_by_person: Iterable[Sequence[tuple[str, ...]]]) -> Counter[str]:
     """Count the people whom each lower-case name form can mean."""
-    bearer_counts: Counter[str] = Counter()
+    person_counts: Counter[str] = Counter()
     for names in names_by_person:
-        bearer_counts.update({" ".join(form).lower() for words in names for form in list_name_forms(words)})
-    return bearer_counts
+        person_counts.update({" ".join(form).lower() for words in names for form in list_name_forms(words)})
+    return person_counts
 
 
 def build_rules(names_by_child: Sequence[Sequence[str]], adult_names: Iterable[str]) -> list[NameRule]:
     split_adult_names = [split_name(name.lower()) for name in adult_names]
     adult_words = {word for words in split_adult_names for word in words}
     split_names_by_child = [sorted(set(filter(None, map(split_name, names)))) for names in names_by_child]
-    bearer_counts = count_name_bearers([*split_names_by_child, *([words] for words in split_adult_names if words)])
+    person_counts = count_people_by_name([*split_names_by_child, *([words] for words in split_adult_names if words)])
     all_initials = assign_initials([names[0] for names in names_by_child])
     name_rules, other_word_rules = [], []
     for names, initials in zip(split_names_by_child, all_initials, strict=True):
@@ -106,7 +106,7 @@ def build_rules(names_by_child: Sequence[Sequence[str]], adult_names: Iterable[s
             for form in list_name_forms(words):
                 name = " ".join(form).lower()
                 # A name that a sibling or an adult also has must not be attributed to this child.
-                replacement = initials if bearer_counts[name] == 1 else get_initials(name)
+                replacement = initials if person_counts[name] == 1 else get_initials(name)
                 is_common_word = len(name) <= 2 or COMMON_WORD_PATTERN.fullmatch(name) is not None
                 name_rules.append(NameRule(form, replacement, is_common_word))
             # A surname that an adult shares identifies no child, and replacing it would obscure the adult.

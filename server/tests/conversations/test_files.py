@@ -9,7 +9,7 @@ from kinlog.conversations.tasks import purge_unsent_files
 from kinlog.models.attachments import MAX_FILE_SIZE_BYTES
 from tests.conversations.builders import build_send_frame, start_conversation, upload_conversation_file
 from tests.conversations.media import build_located_audio, build_located_photo
-from tests.sync.builders import create_attachment, create_incident
+from tests.sync.builders import create_attachment, create_incident, list_stored_files
 
 
 @pytest.fixture
@@ -45,7 +45,7 @@ def test_both_members_download_the_hashed_file(send_file, owner_client, coparent
 def test_original_is_not_stored(send_file, settings):
     attachment = send_file(build_located_photo("JPEG"), "photo.jpg")
 
-    assert [path.name for path in settings.storage_directory.rglob("*") if path.is_file()] == [attachment["id"]]
+    assert [path.name for path in list_stored_files(settings)] == [attachment["id"]]
 
 
 def test_file_name_field_replaces_the_name_of_the_part(owner_client, conversation_id):

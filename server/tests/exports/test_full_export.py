@@ -19,7 +19,7 @@ from tests.sync.builders import (
     update_record,
 )
 
-HOSTILE_FILE_NAMES = [
+UNSAFE_FILE_NAMES = [
     "../../escape.jpg",
     "/absolute.jpg",
     "C:\\Windows\\photo.jpg",
@@ -123,15 +123,15 @@ def test_earlier_report_is_included(owner_client, incident_id, export_data, run_
     assert archive.read(f"reports/{report['fileName']}") == owner_client.get(f"/files/{report['id']}").content
 
 
-def test_sha256sum_accepts_every_entry_despite_hostile_names(
+def test_sha256sum_accepts_every_entry_despite_unsafe_names(
     owner_client, incident_id, export_data, list_verified_paths
 ):
-    for file_name in HOSTILE_FILE_NAMES:
+    for file_name in UNSAFE_FILE_NAMES:
         create_attachment(owner_client, incident_id, file_name.encode(), fileName=file_name)
 
     archive = export_data(owner_client)
 
-    assert len(list_paths(archive, "files/incidents")) == len(HOSTILE_FILE_NAMES)
+    assert len(list_paths(archive, "files/incidents")) == len(UNSAFE_FILE_NAMES)
     assert len(list_verified_paths(archive)) == len(archive.namelist()) - 1
 
 
@@ -152,9 +152,7 @@ def test_file_that_is_not_uploaded_is_listed_with_its_hash(owner_client, inciden
     assert f"later.jpg\nSHA-256: {hashlib.sha256(b'pending').hexdigest()}\nIt had not been uploaded" in omissions
 
 
-def test_corrupted_stored_file_is_not_passed_off_as_the_original(
-    owner_client, incident_id, export_data, runtime, session
-):
+def test_corrupted_stored_file_is_listed_as_omitted(owner_client, incident_id, export_data, runtime, session):
     create_attachment(owner_client, incident_id)
     runtime.storage.get_path(session.scalars(select(Attachment)).one().storage_key).write_bytes(b"corrupted")
 
@@ -169,4 +167,4 @@ def test_export_holds_nothing_from_another_workspace(owner_client, incident_id, 
 
     content = read_all_entries(export_data(non_member_client))
 
-    assert [text for text in (b"17:40", b"private photo", b"owner@example.com") if text in content] == []
+    assert [text for text in (b"Arrived at", b"private photo", b"owner@example.com") if text in content] == []

@@ -10,6 +10,7 @@ from kinlog.exports.router import EXPORTS_PER_USER
 from kinlog.exports.service import EXPORT_LIFETIME, MAX_STORED_EXPORT_COUNT
 from kinlog.jobs.service import HEARTBEAT_TIMEOUT, claim_job
 from kinlog.models.exports import Export
+from tests.sync.builders import list_stored_files
 
 
 def request_export(client):
@@ -18,10 +19,6 @@ def request_export(client):
 
 def list_export_ids(client):
     return [export["id"] for export in client.get("/exports").json()]
-
-
-def list_stored_files(settings):
-    return [path for path in settings.storage_directory.rglob("*") if path.is_file()]
 
 
 @pytest.fixture

@@ -139,4 +139,6 @@ def test_every_acknowledged_write_survives_a_kill_once(
     assert [message["clientMessageId"] for message in messages] == workload.message_ids
     for file_id, content in workload.file_contents_by_id.items():
         assert owner_client.get(f"/files/{file_id}").content == content
-    assert get_report_ids(owner_client, "done", "failed") >= set(workload.report_ids)
+    # A report that loses its database connection fails, and the user requests it again.
+    expected_states = ["done", "failed"] if service_name == "postgres" else ["done"]
+    assert get_report_ids(owner_client, *expected_states) >= set(workload.report_ids)

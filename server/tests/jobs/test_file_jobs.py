@@ -10,7 +10,7 @@ from kinlog.jobs.service import CLAIM_TIMEOUT, HEARTBEAT_TIMEOUT, MAX_ATTEMPT_CO
 from kinlog.models.reports import Report
 from kinlog.reports.tasks import requeue_stalled_reports
 from tests.reports.builders import get_report, request_report
-from tests.sync.builders import create_incident
+from tests.sync.builders import create_incident, list_stored_files
 
 
 @pytest.fixture
@@ -131,4 +131,4 @@ def test_superseded_attempt_does_not_replace_the_file(owner_client, runtime, job
 def test_job_deleted_while_running_leaves_no_file(owner_client, job_id, run_job, settings):
     run_job(lambda _context: owner_client.delete(f"/reports/{job_id}"))
 
-    assert [path for path in settings.storage_directory.rglob("*") if path.is_file()] == []
+    assert list_stored_files(settings) == []

@@ -4,7 +4,7 @@ import pytest
 
 from kinlog.reports.router import REPORTS_PER_USER
 from tests.reports.builders import build_period, download_pdf, get_report, request_report
-from tests.sync.builders import create_incident, get_category_id
+from tests.sync.builders import create_incident, get_category_id, list_stored_files
 
 
 @pytest.fixture
@@ -71,7 +71,7 @@ def test_coparent_cannot_access_a_report(report, conversation_id, coparent_clien
 def test_deleted_report_leaves_no_file(owner_client, report, settings):
     owner_client.delete(f"/reports/{report['id']}").raise_for_status()
 
-    assert [path for path in settings.storage_directory.rglob("*") if path.is_file()] == []
+    assert list_stored_files(settings) == []
 
 
 def test_pdf_prints_its_verification_address(owner_client, report):

@@ -1,6 +1,8 @@
 import json
+from unittest.mock import Mock
 from uuid import uuid4
 
+import psycopg
 import pytest
 from sqlalchemy import event
 
@@ -175,6 +177,14 @@ def test_batch_over_500_mutations_is_rejected(owner_client):
     mutations = [build_mutation("contact", name="Sam") for _ in range(501)]
 
     assert owner_client.post("/sync/push", json={"mutations": mutations}).status_code == 422
+
+
+def test_database_outage_during_the_copy_is_reported_as_unavailable(owner_client, monkeypatch):
+    monkeypatch.setattr(psycopg.Cursor, "copy", Mock(side_effect=psycopg.OperationalError))
+
+    response = owner_client.post("/sync/push", json={"mutations": [build_mutation("contact", name="Sam")]})
+
+    assert response.status_code == 503
 
 
 def test_query_count_does_not_depend_on_batch_size(owner_client, engine):

@@ -8,7 +8,7 @@ from dev.speech import FixedRecognizer
 from kinlog.models.attachments import MAX_FILE_SIZE_BYTES
 from kinlog.voice import service, tasks
 from kinlog.voice.router import VOICE_JOBS_PER_USER
-from tests.sync.builders import create_record, delete_record
+from tests.sync.builders import create_record, delete_record, list_stored_files
 
 TRANSCRIPT = "Yesterday at four in the afternoon Daniel did not show up for Olivia."
 AUDIO_CONTENT = encode_audio(create_silence(1))
@@ -26,10 +26,6 @@ def post_recording(client, content=AUDIO_CONTENT, **form_fields):
 
 def get_job(client, job_id):
     return client.get(f"/voice/{job_id}").raise_for_status().json()
-
-
-def list_stored_files(runtime):
-    return [path for path in runtime.settings.storage_directory.rglob("*") if path.is_file()]
 
 
 @pytest.fixture
@@ -206,7 +202,7 @@ def test_job_fails_after_repeated_worker_crashes(owner_client, runtime, crash_wo
 def test_audio_is_deleted_when_job_finishes(runtime, process_recording, content):
     process_recording(content)
 
-    assert list_stored_files(runtime) == []
+    assert list_stored_files(runtime.settings) == []
 
 
 @pytest.mark.parametrize(("elapsed_minutes", "expected_status"), [(9, 200), (11, 404)])
@@ -227,4 +223,4 @@ def test_audio_of_unprocessed_job_is_purged(owner_client, runtime):
 
     tasks.purge_voice_jobs(runtime)
 
-    assert list_stored_files(runtime) == []
+    assert list_stored_files(runtime.settings) == []

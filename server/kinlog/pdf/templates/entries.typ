@@ -19,7 +19,7 @@
 #let format-file(file) = par({
   if file.exhibit_number != none {
     let name = "Exhibit " + str(file.exhibit_number)
-    link-to-anchor(name, text(weight: "bold", fill: link-ink, name))
+    link-to-anchor(name, text(weight: "bold", fill: link-colour, name))
     " · "
   }
   format-inline(file.name)
@@ -41,14 +41,14 @@
     block(above: 11pt, grid(
       columns: (label-column-width, 1fr),
       row-gutter: 6.5pt,
-      ..for (label, value) in rows { (text(fill: secondary-ink, label), value) }
+      ..for (label, value) in rows { (text(fill: secondary-colour, label), value) }
     ))
   }
 }
 
 #let place-number(number) = place(dx: -number-column-width, text(
   weight: "bold",
-  fill: heading-ink,
+  fill: heading-colour,
   str(number) + ".",
 ))
 
@@ -79,7 +79,7 @@
       block(sticky: true, below: 9pt, text(size: 10pt, weight: "bold", {
         place-number(data.number)
         data.occurred_at + h(1fr) + severity + linebreak()
-        text(size: 9pt, fill: heading-ink, format-inline(data.category))
+        text(size: 9pt, fill: heading-colour, format-inline(data.category))
       }))
       format-narrative(version.notes)
       format-details(version, data.documents)

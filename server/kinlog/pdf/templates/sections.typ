@@ -10,15 +10,15 @@
 #let format-caption(caption) = block(above: caption-spacing, below: 8pt, sticky: true, text(
   size: 10pt,
   weight: "bold",
-  fill: heading-ink,
+  fill: heading-colour,
   caption,
 ))
 
 #let render-title(data) = {
-  show heading: it => block(below: 14pt, text(font: serif-fonts, size: 24pt, fill: heading-ink, it.body))
-  block(below: 16pt, text(size: 10pt, weight: "bold", fill: link-ink, "Kinlog"))
+  show heading: it => block(below: 14pt, text(font: serif-fonts, size: 24pt, fill: heading-colour, it.body))
+  block(below: 16pt, text(size: 10pt, weight: "bold", fill: link-colour, "Kinlog"))
   heading(data.title)
-  block(below: 16pt, text(font: serif-fonts, size: 13pt, fill: secondary-ink, format-inline(data.subtitle)))
+  block(below: 16pt, text(font: serif-fonts, size: 13pt, fill: secondary-colour, format-inline(data.subtitle)))
 }
 
 #let render-heading(data) = {
@@ -35,7 +35,7 @@
     } else {
       format-inline(field.value)
     }
-    (text(fill: secondary-ink, field.label), value)
+    (text(fill: secondary-colour, field.label), value)
   }
 ))
 
@@ -62,7 +62,7 @@
 
 #let render-notes(data) = {
   format-caption(data.caption)
-  set text(size: 8.5pt, fill: secondary-ink)
+  set text(size: 8.5pt, fill: secondary-colour)
   list(spacing: 8pt, ..data.paragraphs.map(paragraph => paragraph.replace("'", "’")))
 }
 
@@ -78,14 +78,14 @@
     columns: (..data.column_widths.map(width => width * 1fr), page-column-width),
     align: (x, _) => if x == data.column_titles.len() { right } else { left },
     ..for (anchor, ..values) in data.rows {
-      (link-to-anchor(anchor, text(fill: link-ink, anchor)), ..values.map(format-inline), format-page-number(anchor))
+      (link-to-anchor(anchor, text(fill: link-colour, anchor)), ..values.map(format-inline), format-page-number(anchor))
     },
   )
 }))
 
 #let render-exhibit-page(data) = {
   let name = "Exhibit " + str(data.exhibit_number)
-  let printed-name = text(font: serif-fonts, size: 14pt, weight: "bold", fill: heading-ink, name)
+  let printed-name = text(font: serif-fonts, size: 14pt, weight: "bold", fill: heading-colour, name)
   let bookmark-title = name + ": " + data.title.replace("\n", " ")
   show heading: printed-name
   let caption = grid(
