@@ -10,20 +10,23 @@ import {
 import { Toaster } from "sonner-native";
 
 import {
+  DARK_COLORS,
   FIXED_COLORS,
   FONTS,
+  LIGHT_COLORS,
   TOUCH_TARGET_DP,
   TYPOGRAPHY,
 } from "@/constants/theme";
-import { useColors } from "@/hooks/ui/useColors";
+import { ColorsContext } from "@/hooks/ui/useColors";
 
 const PAPER_FONTS = configureFonts({ config: { fontFamily: FONTS.regular } });
 // Clears the tab bar and the message composer.
 const TOAST_OFFSET_DP = 96;
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const colors = useColors();
-  const baseTheme = useColorScheme() === "dark" ? MD3DarkTheme : MD3LightTheme;
+  const isDark = useColorScheme() === "dark";
+  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const paperTheme = {
     ...baseTheme,
     fonts: PAPER_FONTS,
@@ -37,7 +40,9 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <View style={[styles.root, { backgroundColor: colors.background }]}>
       <StatusBar style="auto" />
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <ColorsContext value={colors}>
+        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      </ColorsContext>
       <Toaster
         position="bottom-center"
         offset={TOAST_OFFSET_DP}

@@ -1,10 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import {
-  StyleSheet,
-  useColorScheme,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useTheme } from "react-native-paper";
 
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -35,7 +31,7 @@ export function SeverityTile({
 }: SeverityTileProps): ReactNode {
   const colors = useColors();
   // The severity colors lack contrast as text on a dark surface.
-  const isDark = useColorScheme() === "dark";
+  const isDark = useTheme().dark;
   const { width, fontScale } = useWindowDimensions();
   const hasEqualWidth = width / fontScale >= EQUAL_TILES_MIN_WIDTH_DP;
   const { label, color } = SEVERITY_STYLES[severity];

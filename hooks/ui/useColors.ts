@@ -1,7 +1,9 @@
-import { useColorScheme } from "react-native";
+import { createContext, use } from "react";
 
-import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from "@/constants/theme";
+import { LIGHT_COLORS, type ThemeColors } from "@/constants/theme";
+
+export const ColorsContext = createContext<ThemeColors>(LIGHT_COLORS);
 
 export function useColors(): ThemeColors {
-  return useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS;
+  return use(ColorsContext);
 }
