@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
@@ -13,6 +13,8 @@ import { useColors } from "@/hooks/ui/useColors";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+
+const LARGE_TITLE_MIN_WIDTH_DP = 360;
 
 export type HeaderProps = {
   title: string;
@@ -30,6 +32,7 @@ export function Header({
 }: HeaderProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   return (
     <View
       style={[
@@ -42,7 +45,7 @@ export function Header({
       <View style={[styles.title, { backgroundColor: colors.surface }]}>
         <Text
           role="heading"
-          variant="title"
+          variant={width < LARGE_TITLE_MIN_WIDTH_DP ? "heading" : "title"}
           numberOfLines={1}
           adjustsFontSizeToFit
           minimumFontScale={0.7}
