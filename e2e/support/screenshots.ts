@@ -10,7 +10,10 @@ const VARIANTS = [
   { colorScheme: "light", viewport: DEFAULT_VIEWPORT, fontScale: 1 },
 ] as const;
 
-/** Runs in the page. react-native-web has no font scale, so this multiplies each text element's size. */
+/**
+ * Runs in the page. react-native-web has no font scale, so this multiplies the size of each text element.
+ * Layouts that read `fontScale` still get 1, so they wrap less than on a device.
+ */
 function applyFontScale(fontScale: number) {
   // react-native-web drops these props, so only React's fiber tree has them.
   function getMaxFontScale(element: HTMLElement): number {
