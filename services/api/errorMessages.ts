@@ -33,7 +33,7 @@ const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   file_too_large: "That file is over the 25 MB limit.",
   file_unreadable: "That file couldn't be read. It may be damaged.",
   file_has_location:
-    "This file shows where a photo was taken, and Kinlog can't remove that. Send the photos on their own instead.",
+    "This file may show where a photo was taken, and Kinlog can't remove that. Send the photos on their own instead.",
   hash_mismatch: "The file didn't arrive intact. Please try again.",
   storage_quota_exceeded:
     "Your account's storage is full. The file stays on this phone.",

@@ -9,7 +9,7 @@ from pillow_heif import register_heif_opener
 from pypdf import PdfWriter
 
 from kinlog.core.errors import ErrorCode, InvalidRequestError, is_storage_full_error
-from kinlog.files.gps_detection import has_gps_position
+from kinlog.files.gps_detection import has_gps_position, has_opaque_archive
 from kinlog.files.mime_detection import detect_mime
 from kinlog.pdf.embedded_metadata import remove_embedded_metadata
 
@@ -49,8 +49,9 @@ def copy_without_metadata(source_path: Path, output_path: Path) -> str:
         raise InvalidRequestError(
             ErrorCode.FILE_UNREADABLE, f"metadata removal for mime={mime} failed with {type(error).__name__}"
         ) from None
+    content = output_path.read_bytes()
     # Covers the formats that convert_file cannot rewrite, such as a ZIP, a DOCX or a camera's raw file.
-    if has_gps_position(output_path.read_bytes()):
+    if has_gps_position(content) or has_opaque_archive(content):
         raise InvalidRequestError(ErrorCode.FILE_HAS_LOCATION, f"GPS position cannot be removed from mime={mime}")
     return output_mime
 

@@ -9,10 +9,10 @@ import io
 import re
 import struct
 import zlib
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import suppress
 from itertools import islice
-from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile
+from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
 
 from kinlog.models.attachments import MAX_FILE_SIZE_BYTES
 
@@ -41,6 +41,17 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 PDF_SIGNATURE = b"%PDF-"
 MAX_PDF_SIGNATURE_OFFSET = 1024
 PDF_STREAM_START_PATTERN = re.compile(rb"/(?:DCTDecode|XML).{0,500}?stream\s+", re.DOTALL)
+OPAQUE_ARCHIVE_SIGNATURES = (
+    b"7z\xbc\xaf",
+    b"Rar!\x1a",
+    b"\x1f\x8b",  # gzip
+    b"BZh",  # bzip2
+    b"\xfd7zXZ",
+    b"\x28\xb5\x2f\xfd",  # Zstandard
+)
+ZIP_ENCRYPTION_FLAG = 1
+# RuntimeError is an unsupported ZIP feature.
+ZIP_READ_ERRORS = (BadZipFile, EOFError, RuntimeError, ValueError, zlib.error)
 
 # These bound the time and memory that a malformed file can take.
 MAX_BLOCK_COUNT = 1000
@@ -51,14 +62,35 @@ MAX_NESTING_DEPTH = 4
 
 
 def has_gps_position(content: bytes) -> bool:
+    return has_matching_block(content, has_gps_signature)
+
+
+def has_opaque_archive(content: bytes) -> bool:
+    """Return whether `content` is or holds an archive whose entries has_gps_position cannot read."""
+    return has_matching_block(content, is_opaque_archive)
+
+
+def has_matching_block(content: bytes, predicate: Callable[[bytes], bool]) -> bool:
     decoded_bytes = 0
     for block in islice(iterate_nested_blocks(content, MAX_NESTING_DEPTH), MAX_BLOCK_COUNT):
-        if has_gps_signature(block):
+        if predicate(block):
             return True
         decoded_bytes += len(block)
         if decoded_bytes > MAX_DECODED_BYTES:
             break
     return False
+
+
+def is_opaque_archive(content: bytes) -> bool:
+    if not content.startswith(ZIP_SIGNATURE):
+        return content.startswith(OPAQUE_ARCHIVE_SIGNATURES)
+    with suppress(*ZIP_READ_ERRORS), ZipFile(io.BytesIO(content)) as zip_file:
+        return not all(map(is_zip_entry_readable, zip_file.infolist()))
+    return True
+
+
+def is_zip_entry_readable(entry_info: ZipInfo) -> bool:
+    return entry_info.compress_type in (ZIP_STORED, ZIP_DEFLATED) and not entry_info.flag_bits & ZIP_ENCRYPTION_FLAG
 
 
 def has_gps_signature(content: bytes) -> bool:
@@ -130,10 +162,9 @@ def iterate_pdf_stream_headers(content: bytes) -> Iterator[bytes]:
 
 
 def iterate_zip_entries(content: bytes) -> Iterator[bytes]:
-    # RuntimeError is an encrypted entry or an unsupported ZIP feature.
-    with suppress(BadZipFile, EOFError, RuntimeError, ValueError, zlib.error), ZipFile(io.BytesIO(content)) as zip_file:
+    with suppress(*ZIP_READ_ERRORS), ZipFile(io.BytesIO(content)) as zip_file:
         for entry_info in zip_file.infolist():
-            if entry_info.file_size and entry_info.compress_type in (ZIP_STORED, ZIP_DEFLATED):
+            if entry_info.file_size and is_zip_entry_readable(entry_info):
                 with zip_file.open(entry_info) as entry:
                     # A video's metadata can be at its end.
                     yield entry.read(MAX_FILE_SIZE_BYTES)

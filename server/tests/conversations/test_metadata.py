@@ -1,4 +1,8 @@
+import bz2
+import gzip
+import lzma
 from io import BytesIO
+from zipfile import ZIP_LZMA, ZipFile
 
 import av
 import pytest
@@ -145,3 +149,16 @@ def test_photo_in_a_pdf_loses_its_location(remove_metadata):
 def test_file_whose_location_cannot_be_removed_is_rejected(remove_metadata, original):
     with pytest.raises(InvalidRequestError, match="GPS position"):
         remove_metadata(original)
+
+
+def compress_as_lzma_zip(content):
+    output = BytesIO()
+    with ZipFile(output, "w", ZIP_LZMA) as archive:
+        archive.writestr("photo.jpg", content)
+    return output.getvalue()
+
+
+@pytest.mark.parametrize("compress_content", [gzip.compress, bz2.compress, lzma.compress, compress_as_lzma_zip])
+def test_archive_that_cannot_be_inspected_is_rejected(remove_metadata, compress_content):
+    with pytest.raises(InvalidRequestError, match="GPS position"):
+        remove_metadata(compress_content(build_located_photo("JPEG")))
