@@ -19,6 +19,11 @@ function createPlatformProject(platform) {
     testMatch: ["**/*.test.tsx", "<rootDir>/services/device/**/*.test.ts"],
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test-utils/setUpNativeMocks.ts"],
+    // A timer then fires only while findBy or waitFor advances the clock, which they do inside act.
+    fakeTimers: {
+      enableGlobally: true,
+      doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+    },
     transformIgnorePatterns: [
       `node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
     ],

@@ -1,9 +1,14 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { PickedFile } from "@/types/files";
 
 import { createCategory } from "./incidentRecords";
-import { pressButton, pressControl, renderSignedInApp } from "./renderApp";
+import {
+  pressButton,
+  pressControl,
+  pressElement,
+  renderSignedInApp,
+} from "./renderApp";
 
 type RenderOptions = Parameters<typeof renderSignedInApp>[0];
 type RenderedApp = Awaited<ReturnType<typeof renderSignedInApp>>;
@@ -22,7 +27,7 @@ export async function openNewIncident(options?: RenderOptions) {
 
 export async function openOnlyIncident(options?: RenderOptions) {
   const app = await openTimeline(options);
-  fireEvent.press(await screen.findByTestId("incident-card"));
+  await pressElement(await screen.findByTestId("incident-card"));
   return app;
 }
 

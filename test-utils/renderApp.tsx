@@ -1,7 +1,16 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from "@testing-library/react-native";
+import { toast } from "sonner-native";
+import initSqlJs from "sql.js";
 
 import { App } from "@/app/App";
 import { createApiClient } from "@/services/api/client";
+import type { Adapters } from "@/services/device/types";
 import { openWorkspace } from "@/services/session/openWorkspace";
 import { saveSession, type Session } from "@/services/session/storedSession";
 import type { WriteContext } from "@/services/sync/localWrites";
@@ -27,6 +36,18 @@ type RenderOptions = {
   seedRecords?: (context: WriteContext) => void;
 };
 
+// Compiling the WebAssembly takes real time, which findBy does not wait for under fake timers.
+beforeAll(() => initSqlJs());
+
+// Toasts are stored globally and would outlive their test.
+beforeEach(() => {
+  toast.dismiss();
+});
+
+export async function renderApp(adapters: Adapters) {
+  await renderAsync(<App adapters={adapters} />);
+}
+
 export async function renderSignedInApp({
   adapters = createFakeAdapters(),
   seedRecords,
@@ -39,7 +60,7 @@ export async function renderSignedInApp({
   const workspace = await openWorkspace(adapters, TEST_SESSION.user.id, api);
   if (seedRecords) runLocalWrite(workspace, seedRecords);
   await saveSession(adapters, TEST_SESSION);
-  render(<App adapters={adapters} />);
+  await renderApp(adapters);
   return {
     adapters,
     database: workspace.database,
@@ -47,8 +68,17 @@ export async function renderSignedInApp({
   };
 }
 
+/** Unlike fireEventAsync, it does not await the handler, which can be waiting for a confirmation. */
+export async function pressElement(
+  element: Parameters<typeof fireEvent.press>[0],
+) {
+  await act(async () => {
+    fireEvent.press(element);
+  });
+}
+
 export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await pressElement(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export function pressButton(name: string | RegExp) {
@@ -56,5 +86,5 @@ export function pressButton(name: string | RegExp) {
 }
 
 export async function enterText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

@@ -1,6 +1,5 @@
-import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { App } from "@/app/App";
 import { applyMigrations } from "@/dev/fakes/workspace";
 import { AppError, type AppErrorCode } from "@/services/api/errors";
 import { outbox } from "@/services/database/schema/sync";
@@ -9,6 +8,7 @@ import { createFakeAdapters } from "@/test-utils/fakeAdapters";
 import {
   enterText,
   pressButton,
+  renderApp,
   renderSignedInApp,
   TEST_SESSION,
 } from "@/test-utils/renderApp";
@@ -144,10 +144,10 @@ test("a sign-in after a revocation sends the previous token", async () => {
 
 test("a revoked session's data is removed once the account is erased", async () => {
   await renderRevokedApp();
-  screen.unmount();
+  await screen.unmountAsync();
   rejectRoute("POST /auth/sign-out", "account_erased");
 
-  render(<App adapters={adapters} />);
+  await renderApp(adapters);
 
   await waitFor(async () =>
     expect(await countLocalData()).toEqual({ mutationCount: 0, fileCount: 0 }),
@@ -166,7 +166,7 @@ test("an account_erased response removes local data", async () => {
 test("a keychain token from an earlier install is discarded", async () => {
   await adapters.keychain.setItem("session", JSON.stringify(TEST_SESSION));
 
-  render(<App adapters={adapters} />);
+  await renderApp(adapters);
   await findSignInScreen();
 
   expect(await adapters.keychain.getItem("session")).toBeNull();

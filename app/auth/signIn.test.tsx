@@ -1,14 +1,18 @@
-import { render, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { App } from "@/app/App";
 import { AppError } from "@/services/api/errors";
 import { createFakeAdapters } from "@/test-utils/fakeAdapters";
-import { enterText, pressButton, TEST_SESSION } from "@/test-utils/renderApp";
+import {
+  enterText,
+  pressButton,
+  renderApp,
+  TEST_SESSION,
+} from "@/test-utils/renderApp";
 
 async function submitEmail(email: string, handleCodeRequest = jest.fn()) {
   const adapters = createFakeAdapters();
   adapters.server.setHandler("POST /auth/request-code", handleCodeRequest);
-  render(<App adapters={adapters} />);
+  await renderApp(adapters);
   await enterText("Email", email);
   await pressButton("Email me a code");
   return adapters.server;

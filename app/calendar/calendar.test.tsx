@@ -1,6 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { addMinutes, setHours, startOfYesterday } from "date-fns";
-import { toast } from "sonner-native";
 
 import { listAllEvents } from "@/services/database/queries/calendar";
 import { createRecord } from "@/services/sync/localWrites";
@@ -8,6 +7,7 @@ import {
   enterText,
   pressButton,
   pressControl,
+  pressElement,
   renderSignedInApp,
 } from "@/test-utils/renderApp";
 
@@ -39,11 +39,6 @@ async function openEventEditor() {
   await enterText("Title", "Dentist");
   return app;
 }
-
-// Toasts are stored globally and would outlive their test.
-beforeEach(() => {
-  toast.dismiss();
-});
 
 test("a new event opens from the agenda", async () => {
   await openEventEditor();
@@ -93,7 +88,7 @@ test("undo makes the handover unanswered again", async () => {
   const { database } = await renderWithPastHandover();
   await pressButton(/^As planned/);
 
-  fireEvent.press(await screen.findByText("Undo"));
+  await pressElement(await screen.findByText("Undo"));
 
   await waitFor(() => expect(listAllEvents(database)[0].outcome).toBeNull());
 });

@@ -121,7 +121,9 @@ test("turning the speaker off selects the earpiece", async () => {
 test("a dropped connection shows the reconnecting state", async () => {
   const { calls } = await acceptVideoCall();
 
-  act(() => calls.connections[0].setConnectionState("disconnected"));
+  await act(async () =>
+    calls.connections[0].setConnectionState("disconnected"),
+  );
 
   expect(screen.getByText("Reconnecting…")).toBeVisible();
 });

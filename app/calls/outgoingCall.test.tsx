@@ -72,7 +72,7 @@ test("the caller is told when the server has no TURN", async () => {
 test("the call buttons are disabled under the offline banner", async () => {
   const { system } = await openCallableThread();
 
-  act(() => system.setOnline(false));
+  await act(async () => system.setOnline(false));
 
   expect(screen.getByText("You're offline")).toBeVisible();
   expect(await findDisabledCallButtons()).toHaveLength(2);
@@ -82,7 +82,9 @@ test("the call buttons are disabled when the peer turns calls off", async () => 
   const { conversation } = await openCallableThread();
 
   conversation.peer.callsEnabled = false;
-  conversation.addMessage({ type: "system", systemEvent: "calls_disabled" });
+  await act(async () =>
+    conversation.addMessage({ type: "system", systemEvent: "calls_disabled" }),
+  );
 
   expect(await findDisabledCallButtons()).toHaveLength(2);
 });

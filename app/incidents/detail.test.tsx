@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { countIncidents } from "@/services/database/queries/incidents";
 import { attachments } from "@/services/database/schema/attachments";
@@ -14,7 +14,7 @@ import {
   openTimeline,
   saveAndOpenDetail,
 } from "@/test-utils/incidentScreens";
-import { enterText, pressButton } from "@/test-utils/renderApp";
+import { enterText, pressButton, pressElement } from "@/test-utils/renderApp";
 
 const PDF_FILE = {
   id: "pdf",
@@ -163,7 +163,7 @@ test("a deleted incident cannot be edited", async () => {
   await openTimeline({ seedRecords: createDeletedIncident });
   await pressButton("Recently deleted");
 
-  fireEvent.press(await screen.findByTestId("incident-card"));
+  await pressElement(await screen.findByTestId("incident-card"));
 
   await screen.findByText("In Recently deleted");
   expect(screen.queryByRole("button", { name: "Edit incident" })).toBeNull();

@@ -23,6 +23,7 @@ import {
   enterText,
   pressButton,
   pressControl,
+  pressElement,
   renderSignedInApp,
 } from "@/test-utils/renderApp";
 
@@ -45,8 +46,10 @@ test("tapping Save twice creates one incident", async () => {
   await selectRequiredFields();
   const saveButton = screen.getByRole("button", { name: "Save" });
 
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
 
   await screen.findByText("History");
   expect(countIncidents(database)).toBe(1);
@@ -191,7 +194,7 @@ describe("drafts", () => {
     const { database } = await openNewIncident();
     await enterText("Notes", "Due at 5:00");
 
-    fireEvent.press(screen.getByRole("button", { name: "Add evidence" }));
+    await pressElement(screen.getByRole("button", { name: "Add evidence" }));
 
     expect(listDrafts(database)).toMatchObject([
       { values: { notes: "Due at 5:00" } },
@@ -202,7 +205,7 @@ describe("drafts", () => {
     const { adapters } = await openNewIncident();
     await enterText("Notes", "Due at 5:00");
     await pressButton("Add evidence");
-    screen.unmount();
+    await screen.unmountAsync();
     adapters.media.recoverPickedFiles = async () => [createPickedPhoto()];
 
     await renderSignedInApp({ adapters });
@@ -245,7 +248,7 @@ describe("a file shared from another app", () => {
   test("opens a new incident with the file attached", async () => {
     const { adapters } = await openTimeline();
 
-    act(() => adapters.media.shareContent(SHARED_CONTENT));
+    await act(async () => adapters.media.shareContent(SHARED_CONTENT));
 
     expect(
       await screen.findByRole("button", { name: "Open Screenshot.jpg" }),
@@ -255,14 +258,14 @@ describe("a file shared from another app", () => {
   test("is announced at the top of the form", async () => {
     const { adapters } = await openTimeline();
 
-    act(() => adapters.media.shareContent(SHARED_CONTENT));
+    await act(async () => adapters.media.shareContent(SHARED_CONTENT));
 
     expect(await screen.findByText(/^1 file attached/)).toBeVisible();
   });
 
   test("cannot be saved until the user states when it happened", async () => {
     const { adapters } = await openTimeline({ seedRecords: createCategory });
-    act(() => adapters.media.shareContent(SHARED_CONTENT));
+    await act(async () => adapters.media.shareContent(SHARED_CONTENT));
     await selectRequiredFields();
 
     await pressButton("Save");
@@ -273,7 +276,7 @@ describe("a file shared from another app", () => {
   test("does not replace an editor that is already open", async () => {
     const { adapters } = await openNewIncident();
     await enterText("Notes", "Due at 5:00");
-    act(() => adapters.media.shareContent(SHARED_CONTENT));
+    await act(async () => adapters.media.shareContent(SHARED_CONTENT));
     await screen.findByText("When did it happen?");
 
     await pressButton("Close");

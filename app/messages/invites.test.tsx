@@ -144,7 +144,7 @@ test("a second invite link shows its own code", async () => {
   await renderSignedInApp({ adapters });
   await screen.findByLabelText("Invite code");
 
-  act(() => adapters.links.openUrl("kinlog://invite/hjkm9999"));
+  await act(async () => adapters.links.openUrl("kinlog://invite/hjkm9999"));
 
   expect(await screen.findByDisplayValue("HJKM9999")).toBeVisible();
 });

@@ -28,7 +28,7 @@ async function receiveVisibleMessage() {
 }
 
 async function receiveMessageInBackground() {
-  act(() => adapters.security.setForeground(false));
+  await act(async () => adapters.security.setForeground(false));
   await receiveVisibleMessage();
 }
 

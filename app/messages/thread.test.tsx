@@ -15,7 +15,7 @@ let adapters: ReturnType<typeof createFakeAdapters>;
 let conversation: FakeConversation;
 
 async function restartAndOpenThread() {
-  screen.unmount();
+  await screen.unmountAsync();
   await openThread(adapters);
 }
 
@@ -129,7 +129,7 @@ test("a rejected message can be sent again under the same ID", async () => {
 test("the history is readable after an offline restart", async () => {
   conversation.addMessage({ body: "Stuck at work" });
   await openThread(adapters);
-  act(() => adapters.system.setOnline(false));
+  await act(async () => adapters.system.setOnline(false));
 
   await restartAndOpenThread();
 
@@ -142,7 +142,7 @@ test("sending is disabled under the offline banner", async () => {
   await openThread(adapters);
   await enterText("Message", "Pickup is at 5");
 
-  act(() => adapters.system.setOnline(false));
+  await act(async () => adapters.system.setOnline(false));
 
   expect(await screen.findByText("You're offline")).toBeVisible();
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();

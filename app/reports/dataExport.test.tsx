@@ -49,8 +49,8 @@ test("a download that ends in the background does not open the share sheet", asy
   await pressButton("Share ZIP");
   await screen.findByText("Downloading…");
 
-  act(() => adapters.security.setForeground(false));
-  act(() => finishDownload(Buffer.from("zip")));
+  await act(async () => adapters.security.setForeground(false));
+  await act(async () => finishDownload(Buffer.from("zip")));
 
   await waitFor(() =>
     expect(

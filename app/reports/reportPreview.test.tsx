@@ -177,7 +177,7 @@ test("a bundle is not shared if a file is unchecked during its download", async 
 
   await pressControl("checkbox", /home\.jpg/);
   await screen.findByRole("button", { name: "Create ZIP" });
-  act(() => finishDownload(FILE_CONTENT));
+  await act(async () => finishDownload(FILE_CONTENT));
 
   await waitFor(() =>
     expect([...files.contentsByPath.keys()].join()).toContain("export.zip"),

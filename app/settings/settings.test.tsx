@@ -108,7 +108,7 @@ test("the email switch shows a change made on another device", async () => {
 test("the email switch is disabled offline", async () => {
   const { adapters } = await openSettings();
 
-  act(() => adapters.system.setOnline(false));
+  await act(async () => adapters.system.setOnline(false));
 
   expect(
     await screen.findByRole("switch", { name: EMAIL_SWITCH_NAME }),

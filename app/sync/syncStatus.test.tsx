@@ -1,12 +1,12 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { App } from "@/app/App";
 import { AppError } from "@/services/api/errors";
 import { saveSession } from "@/services/session/storedSession";
 import { createRecord, updateRecord } from "@/services/sync/localWrites";
 import { createFakeAdapters } from "@/test-utils/fakeAdapters";
 import {
   pressButton,
+  renderApp,
   renderSignedInApp,
   TEST_SESSION,
 } from "@/test-utils/renderApp";
@@ -22,9 +22,9 @@ function createOfflineAdapters() {
       throw new AppError("network_error", "device is offline");
     });
   adapters.system.setOnline(false);
-  function reconnectDevice() {
+  async function reconnectDevice() {
     pushSpy.mockRestore();
-    act(() => adapters.system.setOnline(true));
+    await act(async () => adapters.system.setOnline(true));
   }
   return { adapters, reconnectDevice };
 }
@@ -62,7 +62,7 @@ test("reconnecting backs everything up", async () => {
   await renderWithEditedKeyInfo(adapters);
   await screen.findByText("1 item waiting to back up");
 
-  reconnectDevice();
+  await reconnectDevice();
 
   expect(await screen.findByText("Saved records are backed up")).toBeVisible();
 });
@@ -71,10 +71,10 @@ test("a record created and edited offline reaches the server after a restart", a
   const { adapters, reconnectDevice } = createOfflineAdapters();
   await renderWithEditedKeyInfo(adapters);
   await screen.findByText("1 item waiting to back up");
-  screen.unmount();
-  reconnectDevice();
+  await screen.unmountAsync();
+  await reconnectDevice();
 
-  render(<App adapters={adapters} />);
+  await renderApp(adapters);
   await screen.findByText("Saved records are backed up");
 
   expect(adapters.server.syncStore.findRecord(KEY_INFO_ID)).toMatchObject({
@@ -86,14 +86,14 @@ test("a record created and edited offline reaches the server after a restart", a
 test("another user on the device neither sees nor sends pending records", async () => {
   const { adapters, reconnectDevice } = createOfflineAdapters();
   await renderWithEditedKeyInfo(adapters);
-  screen.unmount();
-  reconnectDevice();
+  await screen.unmountAsync();
+  await reconnectDevice();
   await saveSession(adapters, {
     token: "other-token",
     user: { ...TEST_SESSION.user, id: "other-user" },
   });
 
-  render(<App adapters={adapters} />);
+  await renderApp(adapters);
   await screen.findByText("Saved records are backed up");
 
   expect(adapters.server.syncStore.findRecord(KEY_INFO_ID)).toBeUndefined();
@@ -137,7 +137,7 @@ test("a database that fails to open is opened again on request", async () => {
     .spyOn(adapters.databases, "openDatabase")
     .mockRejectedValueOnce(new Error("disk I/O error"));
   await saveSession(adapters, TEST_SESSION);
-  render(<App adapters={adapters} />);
+  await renderApp(adapters);
 
   await pressButton("Try again");
 
@@ -152,7 +152,7 @@ test("a failed migration shows an error and leaves the database unchanged", asyn
   database.run("create table outbox (conflicting_column text)");
   await saveSession(adapters, TEST_SESSION);
 
-  render(<App adapters={adapters} />);
+  await renderApp(adapters);
 
   expect(
     await screen.findByText("Your records couldn't be opened"),

@@ -177,7 +177,7 @@ test("a recording survives a restart during its upload", async () => {
   await recordNote();
   await screen.findByText(/Uploading/);
 
-  screen.unmount();
+  await screen.unmountAsync();
   await renderSignedInApp({ adapters });
 
   expect(await screen.findByText("1 unfinished voice log")).toBeVisible();

@@ -10,9 +10,6 @@ jest.mock("expo-location", () => ({
 
 const getCurrentPositionAsync = Location.getCurrentPositionAsync as jest.Mock;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test("a denied foreground permission resolves to false", async () => {
   expect(await nativeLocationAdapter.requestPermission()).toBe(false);
 });
