@@ -11,6 +11,19 @@ import { useAdapters } from "@/context/AdaptersContext";
 import { useVideoCapture } from "@/hooks/files/useVideoCapture";
 import { useContentPadding } from "@/hooks/ui/useContentPadding";
 
+function describeRecordingLimits(
+  isInCall: boolean,
+  hasMicrophone: boolean,
+): string {
+  if (isInCall)
+    return "Calls are never recorded. You can record a video when this one ends.";
+  const sizeNotice =
+    "Recording stops by itself before the 25 MB limit, and the video is kept.";
+  return hasMicrophone
+    ? sizeNotice
+    : `${sizeNotice} It will have no sound, because Kinlog doesn't have access to your microphone.`;
+}
+
 export function VideoCaptureScreen(): ReactNode {
   const { media } = useAdapters();
   const contentPadding = useContentPadding();
@@ -19,6 +32,7 @@ export function VideoCaptureScreen(): ReactNode {
     microphonePermissionQuery,
     cameraState,
     isRecording,
+    isInCall,
     handleCameraReady,
     handleCameraError,
     handleRetry,
@@ -55,16 +69,13 @@ export function VideoCaptureScreen(): ReactNode {
                   color="textSecondary"
                   style={styles.hint}
                 >
-                  Recording stops by itself before the 25 MB limit, and the
-                  video is kept.
-                  {!hasMicrophone &&
-                    " It will have no sound, because Kinlog doesn't have access to your microphone."}
+                  {describeRecordingLimits(isInCall, hasMicrophone)}
                 </Text>
                 <RoundButton
                   icon={isRecording ? "stop" : "record"}
                   label={isRecording ? "Stop recording" : "Start recording"}
                   backgroundColor={FIXED_COLORS.negative}
-                  isDisabled={cameraState !== "ready"}
+                  isDisabled={cameraState !== "ready" || isInCall}
                   onPress={isRecording ? handleStop : handleRecord}
                 />
               </View>

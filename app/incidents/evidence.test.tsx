@@ -3,9 +3,11 @@ import { useEffect, useImperativeHandle } from "react";
 
 import { MAX_FILE_SIZE_BYTES } from "@/constants/limits";
 import { createDataUri } from "@/dev/fakes/files";
+import type { FakeSocketServer } from "@/dev/fakes/sockets";
 import type { VideoCameraProps } from "@/services/device/media/types";
 import { createPickedPhoto } from "@/test-utils/incidentRecords";
 import { attachFiles, openNewIncident } from "@/test-utils/incidentScreens";
+import { receiveVoiceCall } from "@/test-utils/incomingCalls";
 import { pressButton } from "@/test-utils/renderApp";
 
 /** Stops at `maxSizeBytes`, then writes 1 MB of buffered frames. */
@@ -24,6 +26,12 @@ function SizeLimitedCamera({ ref, onReady }: VideoCameraProps) {
 async function chooseSource(label: string) {
   await pressButton("Add evidence");
   await pressButton(label);
+}
+
+async function acceptAndMinimizeCall(sockets: FakeSocketServer) {
+  await receiveVoiceCall(sockets);
+  await pressButton("Accept");
+  await pressButton("Minimise call");
 }
 
 function findFile(fileName: string) {
@@ -130,6 +138,27 @@ describe("recording a video", () => {
     await pressButton("Start recording");
 
     expect(await findFile("Video.mp4")).toBeVisible();
+  });
+
+  test("stops and keeps the clip when a call is accepted", async () => {
+    const { adapters } = await openNewIncident();
+    await chooseSource("Record a video");
+    await pressButton("Start recording");
+
+    await acceptAndMinimizeCall(adapters.sockets);
+
+    expect(await findFile("Video.mp4")).toBeVisible();
+  });
+
+  test("is disabled during a call", async () => {
+    const { adapters } = await openNewIncident();
+    await acceptAndMinimizeCall(adapters.sockets);
+
+    await chooseSource("Record a video");
+
+    expect(
+      await screen.findByRole("button", { name: "Start recording" }),
+    ).toBeDisabled();
   });
 
   test("is muted when the microphone is denied", async () => {

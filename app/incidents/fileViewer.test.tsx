@@ -13,6 +13,7 @@ import {
   openNewIncident,
   openOnlyIncident,
 } from "@/test-utils/incidentScreens";
+import { receiveVoiceCall } from "@/test-utils/incomingCalls";
 import { pressButton } from "@/test-utils/renderApp";
 import type { PickedFile } from "@/types/files";
 
@@ -60,6 +61,17 @@ test.each([
   await openViewer([file]);
 
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+});
+
+test("an incoming call pauses the player", async () => {
+  const { adapters } = await openViewer([AUDIO_FILE]);
+  await screen.findByLabelText("Player");
+
+  await receiveVoiceCall(adapters.sockets);
+
+  expect(
+    screen.getByLabelText("Paused player", { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });
 
 test("the preview type comes from the content, not the extension", async () => {

@@ -1,7 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { FakeCallPeer } from "@/dev/fakes/callPeer";
-import { FakeConversation } from "@/dev/fakes/conversation";
 import { FAKE_AUDIO_CONTENT } from "@/dev/fakes/recorder";
 import { MAX_RECORDING_DURATION_MS } from "@/domain/voice/recording";
 import { AppError } from "@/services/api/errors";
@@ -11,11 +9,8 @@ import { incidents } from "@/services/database/schema/incidents";
 import { storeStartedRecording } from "@/services/voice/startedRecordings";
 import { createFakeAdapters } from "@/test-utils/fakeAdapters";
 import { createCategory } from "@/test-utils/incidentRecords";
-import {
-  pressButton,
-  renderSignedInApp,
-  TEST_SESSION,
-} from "@/test-utils/renderApp";
+import { receiveVoiceCall } from "@/test-utils/incomingCalls";
+import { pressButton, renderSignedInApp } from "@/test-utils/renderApp";
 
 const TRANSCRIPT = "Yesterday at four he did not show up.";
 const AUDIO_BUTTON_NAME = /^Open Voice log .*\.aac$/;
@@ -194,13 +189,10 @@ test("a recording that a phone call interrupts can still become a draft", async 
 });
 
 test("an incoming Kinlog call stops the recording before it is answered", async () => {
-  const adapters = createFakeAdapters();
-  const conversation = new FakeConversation(adapters, TEST_SESSION.user.id);
-  const peer = new FakeCallPeer(adapters.sockets);
-  await openVoiceLog(adapters);
+  const { adapters } = await openVoiceLog();
   await startRecording();
 
-  await act(async () => peer.placeCall(conversation.id, "voice"));
+  await receiveVoiceCall(adapters.sockets);
 
   await waitFor(() => expect(adapters.recorder.isMicrophoneOpen).toBe(false));
 });

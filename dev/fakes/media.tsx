@@ -47,7 +47,9 @@ export function createFakeMediaAdapter(): MediaAdapter & {
     shareContent: sharedContent.emit,
     createThumbnail: async () => createDataUri("thumbnail"),
     PdfView: () => <View aria-label="PDF preview" />,
-    MediaPlayer: () => <View aria-label="Player" />,
+    MediaPlayer: ({ isActive }) => (
+      <View aria-label={isActive ? "Player" : "Paused player"} />
+    ),
     VideoCamera: FakeVideoCamera,
   };
 }

@@ -1,14 +1,13 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { useIsContentVisible } from "@/context/AppLockContext";
 import { useIsOnline } from "@/context/ConnectivityContext";
 import { useWorkspace } from "@/context/WorkspaceContext";
 import {
   getPreviewType,
   type PreviewType,
 } from "@/domain/incidents/previewType";
+import { useIsScreenVisible } from "@/hooks/navigation/useIsScreenVisible";
 import { getErrorMessage } from "@/services/api/errorMessages";
 import { resolveFileUri } from "@/services/files/resolveFileUri";
 import type { FileReference } from "@/types/files";
@@ -37,8 +36,7 @@ function describeDownloadError(
 export function useFilePreview(file: FileReference): FilePreviewState {
   const workspace = useWorkspace();
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
-  const isContentVisible = useIsContentVisible();
+  const isScreenVisible = useIsScreenVisible();
   const [hasDecodeError, setHasDecodeError] = useState(false);
   const {
     data: uri,
@@ -53,7 +51,7 @@ export function useFilePreview(file: FileReference): FilePreviewState {
     uri,
     errorMessage: error && describeDownloadError(error, file, isOnline),
     previewType: hasDecodeError ? "none" : getPreviewType(file.mime),
-    isScreenVisible: isFocused && isContentVisible,
+    isScreenVisible,
     handleRetry: refetch,
     handleDecodeError: () => setHasDecodeError(true),
   };

@@ -8,6 +8,7 @@ import { type RefObject, useEffect, useRef, useState } from "react";
 
 import { MAX_FILE_SIZE_BYTES } from "@/constants/limits";
 import { useAdapters } from "@/context/AdaptersContext";
+import { useIsInCall } from "@/context/CallContext";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import type { VideoCameraHandle } from "@/services/device/media/types";
 import { Emitter } from "@/services/emitter";
@@ -37,6 +38,7 @@ type VideoCaptureState = {
   microphonePermissionQuery: UseQueryResult<boolean>;
   cameraState: "starting" | "ready" | "failed";
   isRecording: boolean;
+  isInCall: boolean;
   handleCameraReady: () => void;
   handleCameraError: () => void;
   handleRetry: () => void;
@@ -48,6 +50,7 @@ type VideoCaptureState = {
 export function useVideoCapture(): VideoCaptureState {
   const { media, system } = useAdapters();
   const navigation = useAppNavigation();
+  const isInCall = useIsInCall();
   const cameraRef = useRef<VideoCameraHandle>(null);
   const [cameraState, setCameraState] =
     useState<VideoCaptureState["cameraState"]>("starting");
@@ -78,6 +81,11 @@ export function useVideoCapture(): VideoCaptureState {
   // Leaving during a recording stops it, so that the clip is kept.
   usePreventRemove(isRecording, handleStop);
 
+  // The clip would otherwise include the call's audio.
+  useEffect(() => {
+    if (isInCall) cameraRef.current?.stopRecording();
+  }, [isInCall]);
+
   useEffect(() => {
     if (!clip) return;
     captureResults.emit([clip]);
@@ -90,6 +98,7 @@ export function useVideoCapture(): VideoCaptureState {
     microphonePermissionQuery,
     cameraState,
     isRecording,
+    isInCall,
     handleCameraReady: () => setCameraState("ready"),
     handleCameraError: () => setCameraState("failed"),
     handleRetry: () => setCameraState("starting"),

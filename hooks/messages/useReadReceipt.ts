@@ -1,9 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 
-import { useIsContentVisible } from "@/context/AppLockContext";
-import { useHasCallScreen } from "@/context/CallContext";
 import { useSocket } from "@/context/SocketContext";
+import { useIsScreenVisible } from "@/hooks/navigation/useIsScreenVisible";
 import type { Conversation } from "@/types/messages";
 
 /** Reports `sequenceNumber` as read, but only while the user can see the thread. */
@@ -12,15 +10,9 @@ export function useReadReceipt(
   sequenceNumber: number,
 ): void {
   const { socket, isConnected } = useSocket();
-  const isFocused = useIsFocused();
-  const isContentVisible = useIsContentVisible();
-  const hasCallScreen = useHasCallScreen();
+  const isScreenVisible = useIsScreenVisible();
   const isDue =
-    isConnected &&
-    isFocused &&
-    isContentVisible &&
-    !hasCallScreen &&
-    sequenceNumber > lastReadSequenceNumber;
+    isConnected && isScreenVisible && sequenceNumber > lastReadSequenceNumber;
 
   useEffect(() => {
     if (isDue)
