@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +8,8 @@ import { RADII, SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/ui/useColors";
 
 import { SectionHeading } from "./SectionHeading";
+
+const MAX_HEIGHT_FRACTION = 0.92;
 
 type BottomSheetProps = PropsWithChildren<{
   title: string;
@@ -24,8 +26,11 @@ export function BottomSheet({
 }: BottomSheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + SPACING.lg;
+  // On iOS, Paper wraps the sheet in a view of its own height, so a percentage would clip the content.
+  const maxHeight = MAX_HEIGHT_FRACTION * (windowHeight - insets.top);
   return (
     <Portal>
       <Modal
@@ -34,7 +39,7 @@ export function BottomSheet({
         style={styles.overlay}
         contentContainerStyle={[
           styles.sheet,
-          { backgroundColor: colors.section, paddingBottom },
+          { backgroundColor: colors.section, maxHeight, paddingBottom },
         ]}
         onDismiss={onDismiss}
       >
@@ -54,7 +59,6 @@ export function BottomSheet({
 const styles = StyleSheet.create({
   overlay: { justifyContent: "flex-end", marginBottom: 0 },
   sheet: {
-    maxHeight: "92%",
     gap: SPACING.md,
     padding: SPACING.lg,
     borderTopLeftRadius: RADII.section,
