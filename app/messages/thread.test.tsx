@@ -7,6 +7,7 @@ import { openThread } from "@/test-utils/messageScreens";
 import {
   enterText,
   pressButton,
+  pressControl,
   renderSignedInApp,
   TEST_SESSION,
 } from "@/test-utils/renderApp";
@@ -98,6 +99,18 @@ test("a draft survives a restart", async () => {
   expect(screen.getByLabelText("Message")).toHaveDisplayValue(
     "About the weekend",
   );
+});
+
+test("sign-out warns about a draft", async () => {
+  await openThread(adapters);
+  await enterText("Message", "About the weekend");
+  await pressButton("Back");
+  await pressControl("tab", "Home");
+  await pressButton("Settings");
+
+  await pressButton(/Sign out/);
+
+  expect(await screen.findByText(/deletes 1 item that only/)).toBeOnTheScreen();
 });
 
 test("a rejected message can be sent again under the same ID", async () => {

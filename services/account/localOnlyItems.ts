@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 
 import type { Database } from "@/services/database/database";
+import { listConversations } from "@/services/database/queries/conversations";
 import { listDrafts } from "@/services/database/queries/drafts";
 import { listPendingMessages } from "@/services/database/queries/messages";
 import { messages } from "@/services/database/schema/messages";
@@ -14,11 +15,15 @@ export function countLocalOnlyItems(database: Database): number {
     .from(messages)
     .where(eq(messages.isOnServer, false))
     .all();
+  const conversationsWithDraft = listConversations(database).filter(
+    ({ draftBody, draftFile }) => draftBody.trim() !== "" || draftFile !== null,
+  );
   return (
     listUnsyncedRecords(database).length +
     listDrafts(database).length +
     listPendingRecordings(database).length +
     listPendingMessages(database).length +
+    conversationsWithDraft.length +
     messagesLostInRestore.length
   );
 }
