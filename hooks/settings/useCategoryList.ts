@@ -11,12 +11,11 @@ export function useCategoryList(): RecordListState<Category> {
       (first, second) => Number(first.archived) - Number(second.archived),
     ),
   );
-  const categories = query.data ?? [];
   return {
     query,
     handleBack: navigation.goBack,
-    handleAdd: () => navigation.navigate("CategoryEditor", { categories }),
+    handleAdd: () => navigation.navigate("CategoryEditor", {}),
     handleOpen: (category) =>
-      navigation.navigate("CategoryEditor", { categories, category }),
+      navigation.navigate("CategoryEditor", { category }),
   };
 }

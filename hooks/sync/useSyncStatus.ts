@@ -10,7 +10,6 @@ import {
   getErrorMessage,
 } from "@/services/api/errorMessages";
 import type { Database } from "@/services/database/database";
-import { listCategories } from "@/services/database/queries/categories";
 import { findChild } from "@/services/database/queries/family";
 import { findRecord } from "@/services/database/recordTables";
 import { listUnsyncedRecords } from "@/services/sync/unsyncedRecords";
@@ -75,7 +74,6 @@ export function useSyncStatus(): SyncStatusState {
         return navigation.navigate("IncidentDetail", { incidentId: id });
       case "category":
         return navigation.navigate("CategoryEditor", {
-          categories: listCategories(database),
           category: findRecord(database, entityType, id),
         });
       case "child":

@@ -4,5 +4,5 @@ export type SettingsParamList = {
   Settings: undefined;
   ProfileEditor: undefined;
   CategoryList: undefined;
-  CategoryEditor: { categories: Category[]; category?: Category };
+  CategoryEditor: { category?: Category };
 };
