@@ -31,6 +31,19 @@ test("key info without a label is rejected at the field", async () => {
   expect(listKeyInfo(database)).toEqual([]);
 });
 
+test("a successful save dismisses the validation toast", async () => {
+  await openKeyInfoEditor();
+  await enterText("Details", "Peanuts");
+  await pressButton("Save");
+  await screen.findByText(/Not saved yet/);
+  await enterText("Label", "Allergies");
+
+  await pressButton("Save");
+
+  await screen.findByText("Peanuts");
+  expect(screen.queryByText(/Not saved yet/)).toBeNull();
+});
+
 test("closing an edited form asks for confirmation", async () => {
   await openKeyInfoEditor();
 

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import {
   type DefaultValues,
   type FieldValues,
@@ -15,6 +15,8 @@ import { useLocalMutation } from "@/hooks/data/useLocalMutation";
 import { useAppNavigation } from "@/hooks/navigation/useAppNavigation";
 import { useDiscardGuard } from "@/hooks/navigation/useDiscardGuard";
 import type { WriteContext } from "@/services/sync/localWrites";
+
+const INVALID_FORM_TOAST_ID = "invalidForm";
 
 type RecordFormOptions<Values extends FieldValues, Fields> = {
   schema: z.ZodType<Fields, Values>;
@@ -54,6 +56,9 @@ export function useRecordForm<Values extends FieldValues, Fields>({
   // A ref, because a second tap can arrive before the next render disables the button.
   const hasStartedWriteRef = useRef(false);
 
+  // On the next screen, the toast would read as a failed save.
+  useEffect(() => () => void toast.dismiss(INVALID_FORM_TOAST_ID), []);
+
   function writeAndClose(
     write: (context: WriteContext) => void,
     onClosed?: () => void,
@@ -84,7 +89,10 @@ export function useRecordForm<Values extends FieldValues, Fields>({
             () => onSaved?.(fields),
           ),
         // The invalid field can be scrolled out of view.
-        () => toast.error("Not saved yet. Check the marked field."),
+        () =>
+          toast.error("Not saved yet. Check the marked field.", {
+            id: INVALID_FORM_TOAST_ID,
+          }),
       )(),
     handleClose: navigation.goBack,
     writeAndClose,
