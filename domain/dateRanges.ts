@@ -1,4 +1,4 @@
-import { addDays, type Duration, sub } from "date-fns";
+import { addDays, type Duration, parseISO, sub } from "date-fns";
 
 import { type DateRange, toCalendarDate } from "./dates";
 import { formatDate } from "./formatting";
@@ -54,4 +54,12 @@ export function describeDateRange(
 
 export function isDateRangeValid({ from, to }: DateRange): boolean {
   return from <= to;
+}
+
+/** Returns the first instant of `dateRange` and the first instant after it, in the device's zone. */
+export function getRangeBounds({
+  from,
+  to,
+}: DateRange): [startTime: Date, endTime: Date] {
+  return [parseISO(from), parseISO(`${to}T24:00`)];
 }

@@ -5,6 +5,7 @@ import {
   type LockSetting,
   saveLockSetting,
 } from "@/services/account/lockSetting";
+import { resumeAppAfter } from "@/test-utils/appLifecycle";
 import { createFakeAdapters } from "@/test-utils/fakeAdapters";
 import {
   createIncident,
@@ -43,16 +44,6 @@ async function renderUnlockedApp() {
   await screen.findByRole("tab", { name: "Home" });
 }
 
-async function resumeAppAfter(elapsedMs: number) {
-  await act(async () => adapters.security.setForeground(false));
-  await act(async () => {
-    const resumeTime = Date.now() + elapsedMs;
-    const clockSpy = jest.spyOn(Date, "now").mockReturnValue(resumeTime);
-    adapters.security.setForeground(true);
-    clockSpy.mockRestore();
-  });
-}
-
 function expectOnlyLockScreen() {
   expect(screen.getAllByRole("button")).toHaveLength(1);
   expect(screen.getByRole("heading")).toHaveTextContent("Kinlog is locked");
@@ -67,7 +58,7 @@ test("a cold start is locked", async () => {
 test("cancelling the prompt and reopening the app leaves it locked", async () => {
   await renderWithSetting("enabled");
 
-  await resumeAppAfter(1000);
+  await resumeAppAfter(adapters, 1000);
 
   expectOnlyLockScreen();
 });
@@ -103,7 +94,7 @@ test("a prompt that throws leaves the app locked", async () => {
 test("one minute in the background does not lock", async () => {
   await renderUnlockedApp();
 
-  await resumeAppAfter(MINUTE_MS);
+  await resumeAppAfter(adapters, MINUTE_MS);
 
   expect(screen.getByRole("tab", { name: "Home" })).toBeVisible();
 });
@@ -114,7 +105,7 @@ test.each([
 ])("%s locks the app", async (_name, elapsedMs) => {
   await renderUnlockedApp();
 
-  await resumeAppAfter(elapsedMs);
+  await resumeAppAfter(adapters, elapsedMs);
 
   expectOnlyLockScreen();
 });
@@ -125,7 +116,7 @@ test("the lock covers an open sheet", async () => {
   await pressButton(/Sign out/);
   await screen.findByText("Sign out?");
 
-  await resumeAppAfter(2 * MINUTE_MS);
+  await resumeAppAfter(adapters, 2 * MINUTE_MS);
 
   expectOnlyLockScreen();
 });
@@ -135,7 +126,7 @@ test("an open form keeps its text through a lock", async () => {
   await pressButton("Settings");
   await pressButton(/Change email/);
   await enterText("New email", "private@exam");
-  await resumeAppAfter(2 * MINUTE_MS);
+  await resumeAppAfter(adapters, 2 * MINUTE_MS);
 
   authenticateUser.mockResolvedValueOnce("authenticated");
   await pressButton("Unlock");

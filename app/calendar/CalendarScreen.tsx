@@ -15,9 +15,9 @@ import { SectionHeading } from "@/components/SectionHeading";
 import { Text } from "@/components/Text";
 import { SPACING } from "@/constants/theme";
 import { isEventOnDate } from "@/domain/calendar/agenda";
-import { listOptions } from "@/domain/calendar/labels";
 import { toCalendarDate } from "@/domain/dates";
 import { formatDate } from "@/domain/formatting";
+import { listOptions } from "@/domain/listOptions";
 import { type CalendarState, useCalendar } from "@/hooks/calendar/useCalendar";
 import type { MonthView } from "@/services/calendar/monthView";
 

@@ -10,11 +10,8 @@ import { FormDateTimeField } from "@/components/DateTimeField";
 import { FormScreen } from "@/components/FormScreen";
 import { Section } from "@/components/Section";
 import { FormTextField } from "@/components/TextField";
-import {
-  EVENT_TYPE_LABELS,
-  listOptions,
-  RECURRENCE_LABELS,
-} from "@/domain/calendar/labels";
+import { EVENT_TYPE_LABELS, RECURRENCE_LABELS } from "@/domain/calendar/labels";
+import { listOptions } from "@/domain/listOptions";
 import { useEventEditor } from "@/hooks/calendar/useEventEditor";
 import type { ScreenProps } from "@/types/navigation";
 

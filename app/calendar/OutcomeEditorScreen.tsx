@@ -6,12 +6,9 @@ import { FormScreen } from "@/components/FormScreen";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { needsResponsibleParent } from "@/domain/calendar/formSchemas";
-import {
-  listOptions,
-  OUTCOME_LABELS,
-  PARENT_LABELS,
-} from "@/domain/calendar/labels";
+import { OUTCOME_LABELS, PARENT_LABELS } from "@/domain/calendar/labels";
 import { formatDate } from "@/domain/formatting";
+import { listOptions } from "@/domain/listOptions";
 import { useOutcomeEditor } from "@/hooks/calendar/useOutcomeEditor";
 import type { ScreenProps } from "@/types/navigation";
 

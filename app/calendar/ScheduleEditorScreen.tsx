@@ -7,11 +7,12 @@ import { FormDateTimeField } from "@/components/DateTimeField";
 import { FormScreen } from "@/components/FormScreen";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
-import { listOptions, PARENT_LABELS } from "@/domain/calendar/labels";
+import { PARENT_LABELS } from "@/domain/calendar/labels";
 import {
   SCHEDULE_TEMPLATES,
   TEMPLATE_NAMES,
 } from "@/domain/calendar/scheduleTemplates";
+import { listOptions } from "@/domain/listOptions";
 import { useScheduleEditor } from "@/hooks/calendar/useScheduleEditor";
 import type { ScreenProps } from "@/types/navigation";
 

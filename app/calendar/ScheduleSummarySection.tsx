@@ -5,10 +5,11 @@ import { QueryContent } from "@/components/QueryContent";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { needsResponsibleParent } from "@/domain/calendar/formSchemas";
-import { listOptions, OUTCOME_LABELS } from "@/domain/calendar/labels";
+import { OUTCOME_LABELS } from "@/domain/calendar/labels";
 import { countNights } from "@/domain/calendar/overnights";
 import type { DateRange } from "@/domain/dates";
 import { formatCount } from "@/domain/formatting";
+import { listOptions } from "@/domain/listOptions";
 import {
   type ScheduleSummary,
   useScheduleSummary,

@@ -6,7 +6,7 @@ import { toCalendarDate } from "@/domain/dates";
 import { formatAge } from "@/domain/family/children";
 import { formatDate } from "@/domain/formatting";
 import { useCurrentTime } from "@/hooks/data/useCurrentTime";
-import { usePhotoUri } from "@/hooks/family/usePhotoUri";
+import { useThumbnailUri } from "@/hooks/files/useThumbnailUris";
 import type { ChildSummary } from "@/services/database/queries/family";
 
 type ChildCardProps = { child: ChildSummary; onPress?: () => void };
@@ -15,7 +15,7 @@ export function ChildCard({
   child: { name, birthDate, photo },
   onPress,
 }: ChildCardProps): ReactNode {
-  const photoUri = usePhotoUri(photo);
+  const photoUri = useThumbnailUri(photo);
   const currentDate = toCalendarDate(useCurrentTime());
   const details = birthDate
     ? [

@@ -5,8 +5,8 @@ import { FormScreen } from "@/components/FormScreen";
 import { Section } from "@/components/Section";
 import { FormTextField } from "@/components/TextField";
 import { EMAIL_INPUT_PROPS } from "@/constants/inputProps";
-import { listOptions } from "@/domain/calendar/labels";
 import { RELATION_LABELS } from "@/domain/family/contacts";
+import { listOptions } from "@/domain/listOptions";
 import { useContactEditor } from "@/hooks/family/useContactEditor";
 import type { ScreenProps } from "@/types/navigation";
 

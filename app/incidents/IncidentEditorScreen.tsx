@@ -3,7 +3,7 @@ import { Controller } from "react-hook-form";
 
 import { Banner, OfflineBanner } from "@/components/Banner";
 import { Chip } from "@/components/Chip";
-import { ChipSelect } from "@/components/ChipSelect";
+import { FormChipSelect } from "@/components/ChipSelect";
 import { FileGallery } from "@/components/files/FileGallery";
 import { FormScreen } from "@/components/FormScreen";
 import { LocationSection } from "@/components/incidents/LocationSection";
@@ -86,17 +86,10 @@ export function IncidentEditorScreen({
               {categories.length === 0 && (
                 <Banner message="There are no categories yet. Connect to the internet to load yours, or add one in Settings." />
               )}
-              <Controller
+              <FormChipSelect
                 control={control}
                 name="categoryId"
-                render={({ field, fieldState }) => (
-                  <ChipSelect
-                    options={categories}
-                    value={field.value}
-                    errorMessage={fieldState.error?.message}
-                    onChange={field.onChange}
-                  />
-                )}
+                options={categories}
               />
               <FormTextField
                 control={control}

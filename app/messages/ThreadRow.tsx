@@ -12,9 +12,9 @@ import {
   getSenderLabel,
 } from "@/domain/messages/messageWording";
 import type { ThreadItem } from "@/domain/messages/threadItems";
+import { useThumbnailUri } from "@/hooks/files/useThumbnailUris";
 import type { MessageActions } from "@/hooks/messages/useMessageActions";
 import { usePendingCaption } from "@/hooks/messages/usePendingCaption";
-import { useThumbnailUri } from "@/hooks/messages/useThumbnailUri";
 import type { Message, PendingMessage } from "@/types/messages";
 
 type PendingEntryProps = { pending: PendingMessage; actions: MessageActions };

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { FakeCallPeer } from "@/dev/fakes/callPeer";
 import { FakeConversation } from "@/dev/fakes/conversation";
 import { saveLockSetting } from "@/services/account/lockSetting";
+import { resumeAppAfter } from "@/test-utils/appLifecycle";
 import { createFakeAdapters } from "@/test-utils/fakeAdapters";
 import { openThread } from "@/test-utils/messageScreens";
 import { pressButton, TEST_SESSION } from "@/test-utils/renderApp";
@@ -75,13 +76,7 @@ test("a message that arrives under the lock screen is not marked read", async ()
   await saveLockSetting(adapters.keychain, TEST_SESSION.user.id, "enabled");
   await openThread(adapters);
   adapters.security.authenticateUser = async () => "rejected";
-  await act(async () => adapters.security.setForeground(false));
-  await act(async () => {
-    const resumeTime = Date.now() + 180_000;
-    const clockSpy = jest.spyOn(Date, "now").mockReturnValue(resumeTime);
-    adapters.security.setForeground(true);
-    clockSpy.mockRestore();
-  });
+  await resumeAppAfter(adapters, 180_000);
   await screen.findByText("Kinlog is locked");
 
   await receiveVisibleMessage();

@@ -19,10 +19,11 @@ import {
   SPACING,
 } from "@/constants/theme";
 import { isEventOnDate } from "@/domain/calendar/agenda";
-import { listOptions, NIGHT_LABELS } from "@/domain/calendar/labels";
+import { NIGHT_LABELS } from "@/domain/calendar/labels";
 import type { EventTimes } from "@/domain/calendar/recurrence";
 import { toCalendarDate } from "@/domain/dates";
 import { formatCount, formatDate } from "@/domain/formatting";
+import { listOptions } from "@/domain/listOptions";
 import { useColors } from "@/hooks/ui/useColors";
 import type { Parent } from "@/types/api";
 

@@ -1,19 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import type { z } from "zod";
 
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
-import { ChipSelect } from "@/components/ChipSelect";
+import { FormChipSelect } from "@/components/ChipSelect";
 import { FormTextField } from "@/components/TextField";
-import { CONTACT_RELATIONS, RELATION_LABELS } from "@/domain/family/contacts";
+import { RELATION_LABELS } from "@/domain/family/contacts";
 import { contactSchema } from "@/domain/family/contactSchema";
+import { listOptions } from "@/domain/listOptions";
 
-const RELATION_OPTIONS = CONTACT_RELATIONS.map((id) => ({
-  id,
-  name: RELATION_LABELS[id],
-}));
 const newContactSchema = contactSchema.pick({ name: true, relation: true });
 
 export type NewContactValues = z.output<typeof newContactSchema>;
@@ -47,17 +44,11 @@ export function NewContactSheet({
         autoComplete="off"
         onSubmitEditing={() => submitContact()}
       />
-      <Controller
+      <FormChipSelect
         control={control}
         name="relation"
-        render={({ field }) => (
-          <ChipSelect
-            label="Relation"
-            options={RELATION_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label="Relation"
+        options={listOptions(RELATION_LABELS)}
       />
     </BottomSheet>
   );

@@ -31,9 +31,3 @@ export const NIGHT_LABELS: Record<Parent, string> = {
   owner: "Your night",
   coparent: "Co-parent's night",
 };
-
-export function listOptions<Id extends string>(
-  labels: Record<Id, string>,
-): { id: Id; name: string }[] {
-  return (Object.keys(labels) as Id[]).map((id) => ({ id, name: labels[id] }));
-}

@@ -17,11 +17,3 @@ export function listWeeks(currentDate: string, weekCount: number): DateRange[] {
 export function getWeeksRange(weeks: DateRange[]): DateRange {
   return { from: weeks[0].from, to: weeks[weeks.length - 1].to };
 }
-
-/** Returns the first instant of `dateRange` and the first instant after it, in the device's zone. */
-export function getRangeBounds({
-  from,
-  to,
-}: DateRange): [startTime: Date, endTime: Date] {
-  return [parseISO(from), parseISO(`${to}T24:00`)];
-}

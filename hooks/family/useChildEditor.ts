@@ -6,11 +6,11 @@ import {
   createChildSchema,
 } from "@/domain/family/childSchema";
 import { useCurrentTime } from "@/hooks/data/useCurrentTime";
+import { useThumbnailUri } from "@/hooks/files/useThumbnailUris";
 import { type RecordForm, useRecordForm } from "@/hooks/forms/useRecordForm";
 import { saveChild } from "@/services/family/writes";
 import type { FamilyParamList } from "@/types/navigation/family";
 
-import { usePhotoUri } from "./usePhotoUri";
 import { useSingleFilePicker } from "./useSingleFilePicker";
 
 type ChildEditorState = RecordForm<ChildValues> & {
@@ -42,7 +42,7 @@ export function useChildEditor({
     control,
     name: ["name", "photoAssetId", "newPhoto"],
   });
-  const photoUri = usePhotoUri(
+  const photoUri = useThumbnailUri(
     newPhoto ?? (photoAssetId ? child?.photo : null),
   );
   const { openPicker, isImporting } = useSingleFilePicker({

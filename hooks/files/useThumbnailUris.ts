@@ -25,3 +25,10 @@ export function useThumbnailUris(
     images.map(({ id }, index) => [id, queries[index].data ?? undefined]),
   );
 }
+
+export function useThumbnailUri(
+  file: FileReference | null | undefined,
+): string | undefined {
+  const urisById = useThumbnailUris(file ? [file] : []);
+  return file ? urisById[file.id] : undefined;
+}

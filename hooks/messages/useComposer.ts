@@ -6,6 +6,7 @@ import { useWorkspace } from "@/context/WorkspaceContext";
 import { longTextSchema } from "@/domain/fieldSchemas";
 import { describeCallRestriction } from "@/domain/messages/messageWording";
 import { useFilePicker } from "@/hooks/files/useFilePicker";
+import { useThumbnailUri } from "@/hooks/files/useThumbnailUris";
 import {
   deleteLocalFile,
   EMPTY_DRAFT,
@@ -15,8 +16,6 @@ import {
 import { showErrorToast } from "@/services/toasts";
 import type { ImportedFile } from "@/types/files";
 import type { Conversation, MessageDraft } from "@/types/messages";
-
-import { useThumbnailUri } from "./useThumbnailUri";
 
 export function useComposer(
   conversation: Conversation,

@@ -32,7 +32,7 @@ export function useDataExport(): DataExport {
     query,
     archive: useArchiveJob(query.data?.at(0)),
     isCreating: creation.isPending,
-    handleCreate: creation.start,
+    handleCreate: creation.startRequest,
     handleBack: navigation.goBack,
   };
 }

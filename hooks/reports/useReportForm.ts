@@ -86,7 +86,7 @@ export function useReportForm(): ReportForm {
     isOnline: useIsOnline(),
     isCreating: creation.isPending,
     handleChange,
-    handleCreate: creation.start,
+    handleCreate: creation.startRequest,
     handleEarlierReports: () => navigation.navigate("EarlierReports"),
     handleBack: navigation.goBack,
   };

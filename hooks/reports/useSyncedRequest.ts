@@ -13,7 +13,7 @@ import { showErrorToast } from "@/services/toasts";
 export function useSyncedRequest<Result>(
   sendRequest: () => Promise<Result>,
   onSent?: (result: Result) => void,
-): { isPending: boolean; start: () => void } {
+): { isPending: boolean; startRequest: () => void } {
   const navigation = useAppNavigation();
   const { database } = useWorkspace();
   const { backUpNow } = useSync();
@@ -39,7 +39,7 @@ export function useSyncedRequest<Result>(
 
   return {
     isPending: mutation.isPending,
-    start: () =>
+    startRequest: () =>
       mutation.mutate(undefined, {
         onSuccess: (result) => result && onSent?.(result),
       }),

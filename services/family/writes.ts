@@ -6,14 +6,11 @@ import {
   createAttachment,
   createRecord,
   deleteRecord,
+  type Fields,
   updateRecord,
   type WriteContext,
 } from "@/services/sync/localWrites";
 import type { Child, FamilyDocument } from "@/types/records";
-
-type Fields<Type extends MutableEntityType> = Parameters<
-  typeof createRecord<Type>
->[2];
 
 /**
  * Creates a record if `initialRecord` is undefined. Otherwise it writes only the `fields` that differ

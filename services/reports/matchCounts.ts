@@ -1,5 +1,4 @@
-import { endOfDay, parseISO } from "date-fns";
-import { and, between, count, eq, inArray, type SQL } from "drizzle-orm";
+import { and, count, eq, inArray, type SQL } from "drizzle-orm";
 
 import type { DateRange } from "@/domain/dates";
 import type {
@@ -7,6 +6,7 @@ import type {
   ReportFormValues,
 } from "@/domain/reports/reportForm";
 import type { Database } from "@/services/database/database";
+import { buildTimestampCondition } from "@/services/database/queries/conditions";
 import { countIncidents } from "@/services/database/queries/incidents";
 import { IS_USER_MESSAGE } from "@/services/database/queries/messages";
 import { messages } from "@/services/database/schema/messages";
@@ -24,12 +24,7 @@ export function countConversationMatches(
         and(
           inArray(messages.conversationId, conversationIds),
           eq(messages.isOnServer, true),
-          dateRange &&
-            between(
-              messages.sentAt,
-              parseISO(dateRange.from).toISOString(),
-              endOfDay(parseISO(dateRange.to)).toISOString(),
-            ),
+          dateRange && buildTimestampCondition(messages.sentAt, dateRange),
           typeCondition,
         ),
       )

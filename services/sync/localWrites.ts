@@ -21,7 +21,7 @@ export type WriteContext = {
   currentTime: Date;
 };
 
-type Fields<Type extends MutableEntityType> = NonNullable<
+export type Fields<Type extends MutableEntityType> = NonNullable<
   Extract<PushRequest["mutations"][number], { entityType: Type }>["fields"]
 >;
 

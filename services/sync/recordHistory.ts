@@ -9,7 +9,7 @@ import type { Attachment, Incident } from "@/types/records";
 
 import { extractFields, type Mutation } from "./mutations";
 
-type IncidentVersion = {
+type ReplayableVersion = {
   /** The mutation that produced this version. Null if the device lacks the preceding version. */
   mutationId: string | null;
   /** What differs from the preceding version in the list. */
@@ -24,7 +24,7 @@ type IncidentVersion = {
 export function listIncidentVersions(
   database: Database,
   incident: Incident,
-): IncidentVersion[] {
+): ReplayableVersion[] {
   const revisions = listRevisions(database, incident.id);
   const edits = [
     { id: incident.id, editedAt: incident.createdAt },

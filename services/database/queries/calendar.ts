@@ -1,4 +1,4 @@
-import { addDays, endOfDay, parseISO, subDays, subYears } from "date-fns";
+import { addDays, parseISO, subDays, subYears } from "date-fns";
 import {
   and,
   asc,
@@ -26,6 +26,8 @@ import { children } from "@/services/database/schema/family";
 import type { EventWithChildNames } from "@/types/calendar";
 import type { CalendarEvent } from "@/types/records";
 
+import { buildTimestampCondition } from "./conditions";
+
 // A handover's date in its own zone can differ from its date on this device.
 const TIME_ZONE_MARGIN_DAYS = 2;
 
@@ -38,7 +40,7 @@ function buildStartCondition(from: Date, to: Date): SQL {
 
 function selectEvents(
   database: Database,
-  ...conditions: SQL[]
+  ...conditions: (SQL | undefined)[]
 ): CalendarEvent[] {
   return database
     .select()
@@ -125,10 +127,7 @@ export function listDueEvents(
   return selectEvents(
     database,
     inArray(calendarEvents.type, OUTCOME_EVENT_TYPES),
-    buildStartCondition(
-      parseISO(dateRange.from),
-      endOfDay(parseISO(dateRange.to)),
-    ),
+    buildTimestampCondition(calendarEvents.startsAt, dateRange),
     lte(calendarEvents.startsAt, currentTime.toISOString()),
   );
 }

@@ -6,11 +6,9 @@ import {
   count,
   desc,
   eq,
-  gte,
   inArray,
   isNotNull,
   isNull,
-  lt,
   ne,
   not,
   or,
@@ -31,6 +29,8 @@ import { children, contacts } from "@/services/database/schema/family";
 import { categories, incidents } from "@/services/database/schema/incidents";
 import { outbox } from "@/services/database/schema/sync";
 import type { Incident } from "@/types/records";
+
+import { buildTimestampCondition } from "./conditions";
 
 // UTC offsets span 26 hours.
 const TIME_ZONE_MARGIN_DAYS = 2;
@@ -59,8 +59,7 @@ function buildDateRangeCondition({ from, to }: DateRange): SQL | undefined {
     or(
       and(
         eq(occurredAtPrecision, "minute"),
-        gte(occurredAt, parseISO(from).toISOString()),
-        lt(occurredAt, parseISO(`${to}T24:00`).toISOString()),
+        buildTimestampCondition(occurredAt, { from, to }),
       ),
       and(eq(occurredAtPrecision, "day"), between(statedDate, from, to)),
       and(

@@ -1,8 +1,9 @@
 import fc from "fast-check";
 
 import { createFakeWorkspace } from "@/dev/fakes/workspace";
+import { getRangeBounds } from "@/domain/dateRanges";
 import { toCalendarDate } from "@/domain/dates";
-import { getRangeBounds, listWeeks } from "@/domain/insights/weeks";
+import { listWeeks } from "@/domain/insights/weeks";
 import { incidents } from "@/services/database/schema/incidents";
 import { runLocalWrite, type Workspace } from "@/services/workspace";
 import { createIncident } from "@/test-utils/incidentRecords";

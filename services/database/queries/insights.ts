@@ -10,13 +10,13 @@ import type {
   IncidentStatistics,
   WeekCount,
 } from "@/domain/insights/types";
-import { getRangeBounds, getWeeksRange } from "@/domain/insights/weeks";
+import { getWeeksRange } from "@/domain/insights/weeks";
 import { normalizeCategoryName } from "@/domain/settings/categories";
 import type { Database } from "@/services/database/database";
 import { categories, incidents } from "@/services/database/schema/incidents";
 
 import { buildIncidentCondition, countIncidents } from "./incidents";
-import { listMessageTimes } from "./messages";
+import { countMessages } from "./messages";
 
 function getIncidentGroup(
   database: Database,
@@ -97,6 +97,6 @@ export function countMessagesByWeek(
 ): WeekCount[] {
   return weeks.map((week) => ({
     week,
-    count: listMessageTimes(database, ...getRangeBounds(week)).length,
+    count: countMessages(database, week),
   }));
 }

@@ -5,7 +5,7 @@ import { createFakeWorkspace } from "@/dev/fakes/workspace";
 import { storeConversation, storeMessages } from "@/services/messages/archive";
 import type { MessageResponse } from "@/types/api";
 
-import { listMessageTimes, readThreadPage, searchMessages } from "./messages";
+import { countMessages, readThreadPage, searchMessages } from "./messages";
 
 async function createThread(messageFields: Partial<MessageResponse>[]) {
   const workspace = await createFakeWorkspace();
@@ -77,9 +77,9 @@ test("search matches a file name", async () => {
   expect(searchMessages(database, conversationId, "swim", 10)).toHaveLength(1);
 });
 
-test("message times exclude calls, system entries and the end of the range", async () => {
-  const startTime = "2027-01-04T00:00:00.000Z";
-  const endTime = "2027-01-11T00:00:00.000Z";
+test("the message count excludes calls, system entries and the day after the range", async () => {
+  const startTime = new Date(2027, 0, 4).toISOString();
+  const endTime = new Date(2027, 0, 11).toISOString();
   const { database } = await createThread([
     { sentAt: startTime },
     { sentAt: startTime, type: "call_log" },
@@ -88,6 +88,6 @@ test("message times exclude calls, system entries and the end of the range", asy
   ]);
 
   expect(
-    listMessageTimes(database, new Date(startTime), new Date(endTime)),
-  ).toEqual([{ sentAt: startTime, isOwn: false }]);
+    countMessages(database, { from: "2027-01-04", to: "2027-01-10" }),
+  ).toBe(1);
 });

@@ -1,15 +1,6 @@
-import {
-  and,
-  asc,
-  desc,
-  eq,
-  gte,
-  inArray,
-  lt,
-  type SQL,
-  sql,
-} from "drizzle-orm";
+import { and, asc, count, desc, eq, inArray, type SQL, sql } from "drizzle-orm";
 
+import type { DateRange } from "@/domain/dates";
 import { normalizeSearchText } from "@/domain/search";
 import type { Database } from "@/services/database/database";
 import {
@@ -18,6 +9,8 @@ import {
   pendingMessages,
 } from "@/services/database/schema/messages";
 import type { Message, MessageAnchor, PendingMessage } from "@/types/messages";
+
+import { buildTimestampCondition } from "./conditions";
 
 /** Excludes call logs and system entries. */
 export const IS_USER_MESSAGE = inArray(messages.type, ["text", "file"]);
@@ -114,14 +107,13 @@ export function searchMessages(
   );
 }
 
-/** Returns when each text or file in any conversation was sent, for `startTime <= sentAt < endTime`. */
-export function listMessageTimes(
+/** Counts the texts and files of every conversation. */
+export function countMessages(
   database: Database,
-  startTime: Date,
-  endTime: Date,
-): Pick<Message, "sentAt" | "isOwn">[] {
-  return database
-    .select({ sentAt: messages.sentAt, isOwn: messages.isOwn })
+  dateRange: DateRange,
+): number {
+  const [{ messageCount }] = database
+    .select({ messageCount: count() })
     .from(messages)
     .where(
       and(
@@ -130,12 +122,12 @@ export function listMessageTimes(
           messages.conversationId,
           database.select({ id: conversations.id }).from(conversations),
         ),
-        gte(messages.sentAt, startTime.toISOString()),
-        lt(messages.sentAt, endTime.toISOString()),
+        buildTimestampCondition(messages.sentAt, dateRange),
         IS_USER_MESSAGE,
       ),
     )
     .all();
+  return messageCount;
 }
 
 /** Oldest first. Without `conversationId`, it covers every conversation. */
