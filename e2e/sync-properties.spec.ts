@@ -121,7 +121,7 @@ function readSyncedState(device: SyncDevice) {
 }
 
 /** Runs `steps` on two devices, lets both sync without faults, and checks that they equal the server. */
-async function runUntilConverged(account: Account, steps: Step[]) {
+async function runAndExpectConvergence(account: Account, steps: Step[]) {
   const devices = [
     await SyncDevice.signIn(account),
     await SyncDevice.signIn(account),
@@ -158,10 +158,10 @@ test("two devices with lost requests and responses converge and lose no text", a
       async (earlySteps, lateSteps) => {
         const account = await signInThroughApi(apiUrl, "Maya Reyes");
 
-        const { writtenNotes, serverNotes } = await runUntilConverged(account, [
-          ...earlySteps,
-          ...lateSteps,
-        ]);
+        const { writtenNotes, serverNotes } = await runAndExpectConvergence(
+          account,
+          [...earlySteps, ...lateSteps],
+        );
 
         expect(serverNotes).toEqual(writtenNotes);
       },
@@ -187,7 +187,7 @@ test("two devices converge and lose no text across a restore from backup", async
           ...lateSteps,
         ];
 
-        const { writtenNotes, serverNotes } = await runUntilConverged(
+        const { writtenNotes, serverNotes } = await runAndExpectConvergence(
           await signInThroughApi(apiUrl, "Maya Reyes"),
           steps,
         );
@@ -212,7 +212,7 @@ test("two devices converge when every delete is purged at once", async ({
           ...lateSteps.flatMap((step): Step[] => [step, "purge"]),
         ];
 
-        await runUntilConverged(
+        await runAndExpectConvergence(
           await signInThroughApi(apiUrl, "Maya Reyes"),
           steps,
         );

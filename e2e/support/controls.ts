@@ -30,3 +30,17 @@ export async function pickDateTime(
   await page.getByLabel("Picker value").fill(value);
   await page.getByRole("button", { name: "Done", exact: true }).last().click();
 }
+
+export type TestFile = { name: string; mimeType: string; buffer: Buffer };
+
+/** `buttonName` opens the menu of file sources. */
+export async function chooseFiles(
+  page: Page,
+  buttonName: string,
+  files: TestFile[],
+) {
+  await pressButton(page, buttonName);
+  const fileChooser = page.waitForEvent("filechooser");
+  await pressButton(page, "Choose a file");
+  await (await fileChooser).setFiles(files);
+}

@@ -4,7 +4,7 @@ import { randomUUID } from "node:crypto";
 import { acceptInvite, createInvite } from "@/services/api/generated";
 
 import { type Account, signInThroughApi } from "./account";
-import { enterText, openTab, pressButton } from "./controls";
+import { chooseFiles, enterText, openTab, pressButton } from "./controls";
 
 /** Creates a co-parent's account and its conversation with `inviter`. */
 export async function startConversation(
@@ -76,10 +76,7 @@ export async function sendMessage(page: Page, body: string) {
 }
 
 export async function attachFile(page: Page, name: string, buffer: Buffer) {
-  await pressButton(page, "Attach a file");
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Choose a file");
-  await (
-    await fileChooser
-  ).setFiles({ name, buffer, mimeType: "application/octet-stream" });
+  await chooseFiles(page, "Attach a file", [
+    { name, mimeType: "application/octet-stream", buffer },
+  ]);
 }

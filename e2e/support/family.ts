@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { openTab, pressButton } from "./controls";
+import { chooseFiles, openTab, pressButton } from "./controls";
 
 export async function openFamilyList(page: Page, listName: string) {
   await openTab(page, "Family");
@@ -15,10 +15,7 @@ export async function pickImage(
   fileName: string,
 ) {
   const buffer = await page.screenshot();
-  await pressButton(page, buttonName);
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Choose a file");
-  await (
-    await fileChooser
-  ).setFiles({ name: fileName, mimeType: "image/png", buffer });
+  await chooseFiles(page, buttonName, [
+    { name: fileName, mimeType: "image/png", buffer },
+  ]);
 }

@@ -1,9 +1,13 @@
 import type { Page } from "@playwright/test";
 import { createHash } from "node:crypto";
 
-import { getVisibleText, openTab, pressButton } from "./controls";
-
-type TestFile = { name: string; mimeType: string; buffer: Buffer };
+import {
+  chooseFiles,
+  getVisibleText,
+  openTab,
+  pressButton,
+  type TestFile,
+} from "./controls";
 
 export function computeSha256(content: Buffer) {
   return createHash("sha256").update(content).digest("hex");
@@ -39,10 +43,7 @@ export async function startIncident(page: Page) {
 }
 
 export async function attachFiles(page: Page, files: TestFile[]) {
-  await pressButton(page, "Add evidence");
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Choose a file");
-  await (await fileChooser).setFiles(files);
+  await chooseFiles(page, "Add evidence", files);
   await page.getByRole("button", { name: `Open ${files[0].name}` }).waitFor();
 }
 
