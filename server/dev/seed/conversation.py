@@ -6,6 +6,7 @@ from PIL import Image, ImageDraw
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from dev.seed.records import TIME_ZONE
 from kinlog.auth.sessions import AuthenticatedUser
 from kinlog.conversations.messages import CallLog, MessageContent, UserContent, append_message
 from kinlog.conversations.reads import record_read
@@ -34,10 +35,10 @@ def upload_swim_schedule(runtime: Runtime, session: Session, conversation: Conve
 
 
 def seed_conversation(runtime: Runtime, owner: User, coparent: User) -> None:
-    today = runtime.clock.get_current_time().astimezone().date()
+    today = runtime.clock.get_current_time().astimezone(TIME_ZONE).date()
 
     def get_local_time(day_offset: int, clock_time: str) -> datetime:
-        return datetime.combine(today + timedelta(days=day_offset), time.fromisoformat(clock_time)).astimezone()
+        return datetime.combine(today + timedelta(days=day_offset), time.fromisoformat(clock_time), TIME_ZONE)
 
     missed_call = CallLog(uuid4(), CallMode.VOICE, CallEndReason.NOT_ANSWERED, get_local_time(-3, "17:15"))
     video_call = CallLog(uuid4(), CallMode.VIDEO, CallEndReason.COMPLETED, get_local_time(-2, "19:30"), 12 * 60)
