@@ -15,4 +15,4 @@ COPY kinlog kinlog
 ENV PATH=/app/.venv/bin:$PATH PYTHONPATH=/app PYTHONUNBUFFERED=1 STORAGE_DIRECTORY=/var/lib/kinlog
 USER kinlog
 EXPOSE 8000
-CMD ["uvicorn", "--factory", "kinlog.main:create_production_app", "--host", "0.0.0.0", "--ws-max-size", "1048576"]
+CMD ["uvicorn", "--factory", "kinlog.main:create_production_app", "--host", "0.0.0.0", "--ws-max-size", "1048576", "--timeout-keep-alive", "360"]

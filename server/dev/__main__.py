@@ -20,6 +20,9 @@ from dev.seed.accounts import TEST_LOGINS, seed_database
 from kinlog.core.logging import configure_logging
 from kinlog.core.settings import Settings
 
+# Exceeds the clients' idle timeouts, so that none reuses a connection while the server is closing it.
+KEEP_ALIVE_TIMEOUT_SECONDS = 360
+
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
@@ -62,7 +65,13 @@ def run_server(arguments: argparse.Namespace, settings: Settings) -> None:
     configure_logging()
     logging.getLogger("kinlog.middleware").disabled = not arguments.access_log
     with job_queue.run_threads(runtime):
-        uvicorn.run(create_dev_app(runtime, mailer), host=arguments.host, port=arguments.port, log_config=None)
+        uvicorn.run(
+            create_dev_app(runtime, mailer),
+            host=arguments.host,
+            port=arguments.port,
+            log_config=None,
+            timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        )
 
 
 def main() -> None:
